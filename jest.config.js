@@ -1,0 +1,43 @@
+const ESM_ONLY = 'pitchy|marked';
+
+const inNode = (name, extra) => ({
+  displayName: name,
+  testEnvironment: 'node',
+  testMatch: [`<rootDir>/test/${name}/**/*.test.js`],
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
+  // Jest's sandbox looks globals up through a slow proxy, which sample loops feel.
+  sandboxInjectedGlobals: ['Math'],
+  ...extra,
+});
+
+const onPhone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/**/*.test.js'],
+  modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(@?react-native|@?expo|@react-navigation|lucide-react-native|${ESM_ONLY}))`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    inNode('unit'),
+    onPhone('ios'),
+    onPhone('android'),
+    inNode('bundle'),
+    inNode('browser', { globalSetup: '<rootDir>/test/support/buildApp.js' }),
+  ],
+};

@@ -1,0 +1,52 @@
+/**
+ * A field describes one setting: its range, default, curve, unit and words. A table of fields
+ * drives validation, the controls and the manual alike.
+ */
+
+export const numberField = (label, min, max, initial, more) => ({
+  kind: 'number',
+  label,
+  min,
+  max,
+  default: initial,
+  step: 1,
+  curve: 'linear',
+  unit: '',
+  ...more,
+});
+
+/** A number that holds no fraction, however it arrives. */
+export const wholeField = (label, min, max, initial, more) =>
+  numberField(label, min, max, initial, { whole: true, ...more });
+
+/** An amount from 0 to 1, shown as a percentage. */
+export const amountField = (label, initial, more) =>
+  numberField(label, 0, 1, initial, { step: 0.01, unit: '%', ...more });
+
+/** `options` holds a `[value, label]` pair for each choice. */
+export const choiceField = (label, options, initial, more) => ({
+  kind: 'choice',
+  label,
+  options: options.map(([value, name]) => ({ value, label: name })),
+  default: initial,
+  ...more,
+});
+
+export const toggleField = (label, initial, more) => ({
+  kind: 'toggle',
+  label,
+  default: initial,
+  ...more,
+});
+
+/** The id of another record, or null. */
+export const linkField = (label, more) => ({ kind: 'link', label, default: null, ...more });
+
+/** Gives each field its key, and whatever the group has in common. */
+export const fieldTable = (fields, common) =>
+  Object.fromEntries(
+    Object.entries(fields).map(([key, field]) => [key, { key, ...common, ...field }])
+  );
+
+export const defaultsOf = (table) =>
+  Object.fromEntries(Object.values(table).map((field) => [field.key, field.default]));

@@ -1,0 +1,2 @@
+/** Each scale has an `id`, a `label` and the `temperaments` that offer it. */
+export const SCALES = [];
