@@ -1,0 +1,3 @@
+import factoryPresets from '../../../assets/factory-presets.json';
+
+export const readFactoryPresets = async () => factoryPresets;
