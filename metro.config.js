@@ -1,0 +1,30 @@
+const { readdirSync, statSync } = require('node:fs');
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+const { getBundleModeMetroConfig } = require('react-native-worklets/bundleMode');
+
+const config = getBundleModeMetroConfig(getDefaultConfig(__dirname));
+
+config.cacheStores = ({ FileStore }) => [
+  new FileStore({ root: path.join(__dirname, '.cache', 'metro') }),
+];
+config.resolver.blockList.push(/[\\/]\.cache[\\/]metro[\\/]/);
+
+// Cached modules point at worklet files inside node_modules, which a new install deletes.
+config.cacheVersion = String(
+  statSync(require.resolve('react-native-worklets/package.json')).ctimeMs
+);
+
+// Bundle Mode turns each use of an import into a call of require(), which sample loops would feel.
+const synth = path.join(__dirname, 'modules', 'synth');
+const blockList = Object.fromEntries(
+  readdirSync(synth, { recursive: true }).map((file) => [path.join(synth, file), true])
+);
+const { getTransformOptions } = config.transformer;
+config.transformer.getTransformOptions = async (...args) => {
+  const options = await getTransformOptions(...args);
+  return { ...options, transform: { ...options.transform, inlineRequires: { blockList } } };
+};
+
+module.exports = config;
