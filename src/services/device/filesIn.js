@@ -1,0 +1,76 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, FileMode, Paths } from 'expo-file-system';
+import * as Sharing from 'expo-sharing';
+import { Linking } from 'react-native';
+import { createScratchFile } from './filesScratch';
+
+// expo-sharing announces a share on Android with this link.
+const SHARE_LINK = /^[\w.+-]+:\/\/expo-sharing/;
+
+function asIncoming(file, name) {
+  const { size } = file;
+  return {
+    name,
+    size,
+    async read(start = 0, end = size) {
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        handle.offset = start;
+        return handle.readBytes(end - start);
+      } finally {
+        handle.close();
+      }
+    },
+    release() {
+      // iOS may write our own folders with or without /private in front.
+      const ours = [Paths.cache.uri, `${Paths.document.uri}Inbox/`];
+      if (ours.some((folder) => file.uri.includes(new URL(folder).pathname))) file.delete();
+    },
+  };
+}
+
+/** Android cannot seek in another app's file. Our copy never takes the name that app gives. */
+async function copyIn(source, name) {
+  const copy = createScratchFile('incoming');
+  await source.copy(copy, { overwrite: true });
+  return asIncoming(copy, name);
+}
+
+async function takeShared() {
+  try {
+    // Resolving a shared web address would fetch it.
+    if (!Sharing.getSharedPayloads().some(({ value }) => value.startsWith('content:'))) return [];
+    const payloads = await Sharing.getResolvedSharedPayloadsAsync();
+    return await Promise.all(
+      payloads
+        .filter(({ contentUri }) => contentUri)
+        .map(({ contentUri, originalName }) => copyIn(new File(contentUri), originalName))
+    );
+  } finally {
+    Sharing.clearSharedPayloads();
+  }
+}
+
+async function filesBehind(link) {
+  if (SHARE_LINK.test(link)) return takeShared();
+  if (!/^(content|file):/.test(link)) return [];
+  const file = new File(link);
+  if (link.startsWith('content:')) return [await copyIn(file, file.name)];
+  // The link that launched the app outlives its file.
+  return file.exists ? [asIncoming(file, file.name)] : [];
+}
+
+/** Offers every file, since we know one by its content and not by its type. */
+export async function pick() {
+  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+  return canceled ? null : asIncoming(new File(assets[0].uri), assets[0].name);
+}
+
+/** Hands over shared and opened files, the one that launched the app included. */
+export function onIncoming(onFile, onError) {
+  const deliver = (arriving) =>
+    arriving.then((all) => all.forEach((file) => onFile(file)), onError);
+  const subscription = Linking.addEventListener('url', ({ url }) => deliver(filesBehind(url)));
+  deliver(Linking.getInitialURL().then((link) => (link ? filesBehind(link) : [])));
+  return () => subscription.remove();
+}
