@@ -1,0 +1,79 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '../../constants/theme';
+import Label from '../Label';
+import Choice from './Choice';
+import NumberControl from './NumberControl';
+import Stepper from './Stepper';
+import Toggle from './Toggle';
+
+const MOST_NARROW_BUTTONS = 4;
+
+/** As many buttons to a row as the longest word allows, in rows of even length. */
+function buttonsPerRow(options, narrow) {
+  const longestWord = Math.max(
+    ...options.flatMap(({ label }) => label.split(' ')).map((word) => word.length)
+  );
+  const fit = Math.max(1, Math.floor((narrow ? 180 : 320) / Math.max(45, 8.4 * longestWord + 16)));
+  return Math.ceil(options.length / Math.ceil(options.length / fit));
+}
+
+/**
+ * The control for any field of a table, with the test id `control-<key>`. `narrow` is for the
+ * performance overlay, `explained` shows the field's help, and `bare` leaves out a choice's label.
+ */
+export default function FieldControl({
+  field,
+  value,
+  onChange,
+  narrow = false,
+  explained = false,
+  bare = false,
+}) {
+  const control = { value, onChange, testID: `control-${field.key}` };
+  const note = explained ? field.help : null;
+  if (field.kind === 'toggle') return <Toggle label={field.label} note={note} {...control} />;
+
+  const help = note ? (
+    <Label kind="note" style={styles.help}>
+      {note}
+    </Label>
+  ) : null;
+  if (field.kind === 'number') {
+    return (
+      <View>
+        <NumberControl field={field} narrow={narrow} {...control} />
+        {help}
+      </View>
+    );
+  }
+
+  const { label, options } = field;
+  const steps = field.kind === 'link' || (narrow && options.length > MOST_NARROW_BUTTONS);
+  return (
+    <View style={styles.choice}>
+      {!bare && (
+        <Label kind="label" style={styles.label}>
+          {label}
+        </Label>
+      )}
+      {steps ? (
+        <Stepper label={label} options={options} {...control} />
+      ) : (
+        <Choice
+          label={label}
+          options={options}
+          perRow={buttonsPerRow(options, narrow)}
+          {...control}
+        />
+      )}
+      {help}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { paddingBottom: SPACE.xs, gap: 2 },
+  label: { paddingTop: SPACE.sm },
+  help: { paddingBottom: SPACE.xs },
+});

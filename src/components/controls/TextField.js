@@ -1,0 +1,77 @@
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { COLOR, FONT, RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme';
+import IconButton from './IconButton';
+
+/** One line of text, which it keeps itself: give it a new `key` to replace `initialValue`. */
+export default function TextField({
+  label,
+  initialValue = '',
+  onChangeText,
+  icon: Icon,
+  clearable = false,
+  invalid = false,
+  style,
+  ...props
+}) {
+  const [text, setText] = useState(initialValue);
+  const [focused, setFocused] = useState(false);
+  const change = (next) => {
+    setText(next);
+    onChangeText(next);
+  };
+
+  return (
+    <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
+      {Icon && <Icon size={16} color={COLOR.quiet} />}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        value={text}
+        onChangeText={change}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
+        autoComplete="off"
+        autoCorrect={false}
+        disableFullscreenUI
+        keyboardAppearance="dark"
+        placeholderTextColor={COLOR.quiet}
+        selectionColor={COLOR.glow}
+        style={styles.input}
+        {...props}
+      />
+      {clearable && text !== '' && <IconButton icon={X} label="Clear" onPress={() => change('')} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    height: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingLeft: 12,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: COLOR.buttonEdge,
+    backgroundColor: COLOR.well,
+  },
+  focused: { borderColor: COLOR.activeEdge },
+  invalid: { borderColor: COLOR.danger },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    height: TOUCH_SIZE,
+    padding: 0,
+    paddingRight: SPACE.sm,
+    fontFamily: FONT.text,
+    // Safari zooms in on a field with smaller text.
+    fontSize: 16,
+    color: COLOR.bright,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

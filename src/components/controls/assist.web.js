@@ -1,0 +1,28 @@
+const KEY_DIRECTIONS = { ArrowUp: 1, ArrowRight: 1, ArrowDown: -1, ArrowLeft: -1 };
+
+/** Props that let the keyboard and a screen reader press a control. */
+export const pressProps = (press) => ({
+  tabIndex: 0,
+  // Their clicks come with no pointer, which a `detail` of 0 shows.
+  onClick: (event) => event.detail === 0 && press(),
+  // The mouse events that follow a touch would land on whatever the tap has just opened.
+  onTouchEnd: (event) => event.cancelable && event.preventDefault(),
+});
+
+/** Props that let the arrow keys move a control up or down: `step` gets 1 or −1. */
+export const stepProps = (step) => ({
+  role: 'slider',
+  tabIndex: 0,
+  onKeyDown(event) {
+    if (!KEY_DIRECTIONS[event.key]) return;
+    event.preventDefault();
+    step(KEY_DIRECTIONS[event.key]);
+  },
+});
+
+export const valueProps = ({ min, max, now, text }) => ({
+  'aria-valuemin': min,
+  'aria-valuemax': max,
+  'aria-valuenow': now,
+  'aria-valuetext': text,
+});

@@ -1,0 +1,10 @@
+import { useEffect } from 'react';
+
+import { onBackKey } from '../../services/device/backKey';
+import { useStableCallback } from './useStableCallback';
+
+/** Back and Escape call the `onBack` of whatever mounted last. */
+export function useBackKey(onBack) {
+  const back = useStableCallback(onBack);
+  useEffect(() => onBackKey(back), [back]);
+}

@@ -1,0 +1,23 @@
+import { useEffect, useRef, useState } from 'react';
+
+const FOCUSABLE = 'input, [tabindex="0"]:not([aria-disabled="true"])';
+
+/** A ref for a dialog. It takes the keyboard's focus, keeps Tab inside, and gives the focus back. */
+export function useFocusInside() {
+  const ref = useRef(null);
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => {
+    const dialog = ref.current;
+    const stops = () => [...dialog.querySelectorAll(FOCUSABLE)];
+    function wrap(event) {
+      const order = event.shiftKey ? stops().reverse() : stops();
+      if (event.key !== 'Tab' || event.target !== order.at(-1)) return;
+      event.preventDefault();
+      order[0].focus();
+    }
+    if (!dialog.contains(document.activeElement)) stops()[0]?.focus();
+    dialog.addEventListener('keydown', wrap, { capture: true });
+    return () => opener?.focus({ preventScroll: true });
+  }, [opener]);
+  return ref;
+}

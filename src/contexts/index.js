@@ -1,0 +1,28 @@
+import { useSyncExternalStore } from 'react';
+
+import { serviceContext } from './serviceContext';
+
+// A context carries a service, which never changes, so a change of state re-renders only the
+// components that read it through `useStoreValue`.
+export const [NoticesProvider, useNotices] = serviceContext('Notices');
+export const [PatchProvider, usePatch] = serviceContext('Patch');
+export const [InstrumentProvider, useInstrument] = serviceContext('Instrument');
+export const [AudioProvider, useAudio] = serviceContext('Audio');
+export const [MidiProvider, useMidi] = serviceContext('Midi');
+export const [RecordingsProvider, useRecordings] = serviceContext('Recordings');
+export const [ExchangeProvider, useExchange] = serviceContext('Exchange');
+/** Gives `{ presets, waves, performanceList, preferences }`. */
+export const [LibraryProvider, useLibrary] = serviceContext('Library');
+/** Gives `{ keys, fullScreen, systemGestures }`. */
+export const [DeviceProvider, useDevice] = serviceContext('Device');
+
+const whole = (state) => state;
+
+/** Follows a part of a service's state. `select` must not build a new object. */
+export function useStoreValue(service, select = whole) {
+  return useSyncExternalStore(service.subscribe, () => select(service.getState()));
+}
+
+export function useParam(key) {
+  return useStoreValue(usePatch(), (state) => state.params[key]);
+}
