@@ -12,6 +12,9 @@ const CAUSES = {
   unavailable: 'Storage did not answer; start Quartal again.',
 };
 
+const faultRefusal = (label, fault, outcome) =>
+  refusal(`Could not read ${label}`, `${CAUSES[fault]} ${outcome}`);
+
 const isFull = (error) => /quota|full|space/i.test(`${error.name} ${error.message}`);
 
 function writeRefusal(message, failure) {
@@ -87,7 +90,7 @@ export function createRecords({ keyValue, notices, clock }) {
     onChange: (listener) =>
       keyValue.onChange((key) => key.startsWith(PREFIX) && listener(key.slice(PREFIX.length))),
 
-    reportFault: (label, fault, outcome) =>
-      notices.warn(`Could not read ${label}`, `${CAUSES[fault]} ${outcome}`),
+    faultRefusal,
+    reportFault: (label, fault, outcome) => notices.report(faultRefusal(label, fault, outcome)),
   };
 }

@@ -1,0 +1,105 @@
+import { inBatches } from '../../utils/lists';
+import { refusal } from '../../utils/refusal';
+import { createStore } from '../../utils/store';
+
+// AsyncStorage's multiGet is quadratic in its keys, and touches are served between batches.
+const BATCH_SIZE = 100;
+
+/**
+ * Items with an `id`, each in a record of its own, with no index that could fall out of step.
+ * `read(data, id)` gives an item, or nothing for data that it cannot use.
+ */
+export function createCollection({ records, noun, read, order }) {
+  const { getState, setState, subscribe } = createStore({ items: [] });
+  const folder = `${noun}/`;
+  const byId = new Map();
+  let lastTurn = Promise.resolve();
+  let loading;
+
+  const idOf = (key) => key.slice(folder.length);
+  const readData = (data, key) => read(data, idOf(key));
+  const publish = () => setState({ items: [...byId.values()].sort(order) });
+  const count = (number) => (number === 1 ? `a ${noun}` : `${number} ${noun}s`);
+
+  /** Makes the items under `keys` match what is stored, and gives the faults met. */
+  async function takeIn(keys) {
+    const faults = [];
+    for (const batch of inBatches(keys, BATCH_SIZE)) {
+      (await records.readMany(batch, readData)).forEach(({ value, fault }, index) => {
+        if (value) byId.set(value.id, value);
+        else if (fault) faults.push(fault);
+        else byId.delete(idOf(batch[index]));
+      });
+    }
+    publish();
+    return faults;
+  }
+
+  async function readAll() {
+    const faults = await takeIn(await records.keysIn(folder));
+    for (const fault of new Set(faults)) {
+      const label = count(faults.filter((other) => other === fault).length);
+      records.reportFault(label, fault, 'It was left untouched, and the others loaded.');
+    }
+  }
+
+  const load = () =>
+    (loading ??= readAll().catch(() =>
+      records.reportFault(`your ${noun}s`, 'unavailable', 'Nothing was changed.')
+    ));
+
+  /** Runs changes one at a time, after loading, so that each sees the result of the last. */
+  function inTurn(task) {
+    const result = lastTurn.then(load).then(task);
+    lastTurn = result.catch(() => {});
+    return result;
+  }
+
+  records.onChange((key) => key.startsWith(folder) && inTurn(() => takeIn([key])));
+
+  return {
+    getState,
+    subscribe,
+    load,
+    inTurn,
+    get: (id) => byId.get(id),
+
+    /** Reads one item ahead of the rest. */
+    preload: (id) => takeIn([folder + id]),
+
+    /** Every id in storage, those of unreadable records too. */
+    storedIds: async () => (await records.keysIn(folder)).map(idOf),
+
+    /** The item as it is stored now, for a change to build on. Another tab may have been first. */
+    async current(id) {
+      const [fault] = await takeIn([folder + id]);
+      if (fault) throw records.faultRefusal(`the ${noun}`, fault, 'It was left untouched.');
+      if (!byId.has(id)) throw refusal(`This ${noun} has been deleted`);
+      return byId.get(id);
+    },
+
+    /** An item appears only once it is stored. */
+    async put(items) {
+      const label = items.length === 1 ? `the ${noun}` : `all of the ${noun}s`;
+      for (const batch of inBatches(items, BATCH_SIZE)) {
+        const pairs = batch.map(({ id, ...data }) => [folder + id, data]);
+        try {
+          await records.write(pairs, label);
+        } catch (error) {
+          // Part of a batch may have landed.
+          await takeIn(pairs.map(([key]) => key));
+          throw error;
+        }
+        batch.forEach((item) => byId.set(item.id, item));
+      }
+      publish();
+    },
+
+    remove: (id) =>
+      inTurn(async () => {
+        await records.remove(folder + id, `the ${noun}`);
+        byId.delete(id);
+        publish();
+      }),
+  };
+}

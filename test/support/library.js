@@ -1,0 +1,75 @@
+import { WAVE_FRAMES } from '../../src/constants/limits';
+import { createLibrary } from '../../src/services/library';
+import { createNotices } from '../../src/services/notices';
+import { createRecords } from '../../src/services/storage/records';
+import { createSteppedClock } from '../../src/utils/steppedClock';
+import { createFakeKeyValue } from '../fakes/keyValue';
+
+export const TEST_FACTORY = [
+  { id: 'lead', name: 'Lead', category: 'Lead', hint: 'Slide to bend.', params: { fmAmount: 0.2 } },
+  {
+    id: 'organ',
+    name: 'Chapel',
+    category: 'Organ',
+    hint: 'Play wide chords.',
+    params: { wave: 'sine', tuningA4Hz: 415, rows: 4 },
+  },
+  {
+    id: 'lute',
+    name: 'Uşşak Lute',
+    category: 'Microtonal',
+    hint: 'Lean on the second.',
+    params: { temperament: 53, columns: 25, body: 0.7 },
+  },
+  {
+    id: 'glass',
+    name: 'Glass',
+    category: 'Microtonal',
+    hint: 'Listen for the beats.',
+    params: { temperament: 665, padSpan: 'semitone' },
+  },
+];
+
+let lastId = 0;
+
+/** A library that has read nothing yet, with the fakes around it. */
+export function createTestLibrary({
+  keyValue = createFakeKeyValue(),
+  readFactoryPresets = async () => TEST_FACTORY,
+} = {}) {
+  const clock = createSteppedClock();
+  const notices = createNotices({ clock });
+  const records = createRecords({ keyValue, notices, clock });
+  const haptics = { taps: 0, tap: () => haptics.taps++ };
+  const newId = () => String(++lastId).padStart(24, '0');
+  return {
+    ...createLibrary({ records, notices, newId, haptics, readFactoryPresets }),
+    keyValue,
+    clock,
+    notices,
+    records,
+    haptics,
+    /** Each notice's two lines as one. */
+    told: () => notices.getState().items.map(({ text, detail }) => `${text}. ${detail}`),
+    /** Goes to the background, and launches again on the same storage. */
+    async restart() {
+      await records.flush();
+      return openLibrary({
+        keyValue: createFakeKeyValue({ data: keyValue.data }),
+        readFactoryPresets,
+      });
+    },
+  };
+}
+
+export async function openLibrary(options) {
+  const library = createTestLibrary(options);
+  await library.loadAll();
+  return library;
+}
+
+/** A sine with `cycles` periods, so that each number gives a different wave. */
+export const testWave = (cycles) =>
+  Float32Array.from({ length: WAVE_FRAMES }, (_, frame) =>
+    Math.sin((2 * Math.PI * cycles * frame) / WAVE_FRAMES)
+  );
