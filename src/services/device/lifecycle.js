@@ -1,17 +1,16 @@
-import { AppState } from 'react-native';
+import { isInBackground, onPresence } from './presence';
 
-/** Calls back when the app crosses into `target`. iOS's `inactive`, as under Control Centre, is neither side. */
-function onEntering(target, callback) {
-  let side = AppState.currentState === 'background' ? 'background' : 'active';
-  const subscription = AppState.addEventListener('change', (state) => {
-    if (state === side || (state !== 'background' && state !== 'active')) return;
-    side = state;
-    if (state === target) callback();
+function onCrossing(toBackground, callback) {
+  let wasBehind = isInBackground();
+  return onPresence((isBehind) => {
+    const hasCrossed = isBehind !== wasBehind;
+    wasBehind = isBehind;
+    if (hasCrossed && isBehind === toBackground) callback();
   });
-  return () => subscription.remove();
 }
 
+/** Each returns the function that ends the subscription. */
 export const lifecycle = {
-  onBackground: (callback) => onEntering('background', callback),
-  onForeground: (callback) => onEntering('active', callback),
+  onBackground: (callback) => onCrossing(true, callback),
+  onForeground: (callback) => onCrossing(false, callback),
 };

@@ -1,0 +1,8 @@
+// eslint-disable-next-line import/no-unresolved -- hosts/web/metro.js gives Metro this module.
+import processorSource from 'synth-processor-source';
+
+import { createWebHost } from './hosts/web/webHost';
+
+export const hasNativeAudio = true;
+
+export const createAudioHost = () => createWebHost(processorSource);

@@ -1,0 +1,25 @@
+/* global AudioWorkletProcessor, registerProcessor, sampleRate */
+import { createLiveKernel } from '../liveKernel';
+
+class SynthProcessor extends AudioWorkletProcessor {
+  constructor({ processorOptions }) {
+    super();
+    this.kernel = createLiveKernel({
+      sampleRate,
+      bufferFrames: processorOptions.bufferFrames,
+      // A worklet has no finer clock. Its rounding averages out over many blocks.
+      now: Date.now,
+      tickMs: 1,
+      report: (health) => this.port.postMessage(health),
+    });
+    this.port.onmessage = ({ data }) => this.kernel.receive(data.channel, data.payload);
+  }
+
+  process(inputs, outputs) {
+    const sides = outputs[0];
+    this.kernel.render(sides[0], sides[1], sides[0].length);
+    return true;
+  }
+}
+
+registerProcessor('quartal-synth', SynthProcessor);

@@ -1,0 +1,7 @@
+/** The phone app always fills the screen. */
+export const fullScreen = {
+  available: false,
+  isOn: () => true,
+  toggle: async () => {},
+  onChange: () => () => {},
+};

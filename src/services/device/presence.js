@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+
+export const isInBackground = () => AppState.currentState === 'background';
+
+/** Calls back with whether the app is in the background. Under Control Centre it is only `inactive`. */
+export function onPresence(callback) {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state !== 'inactive') callback(state === 'background');
+  });
+  return () => subscription.remove();
+}

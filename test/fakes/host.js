@@ -1,0 +1,62 @@
+import { createSignal } from '../../src/utils/signal';
+import { createStore } from '../../src/utils/store';
+import { createFakeEngine } from './engine';
+
+/** An audio host with no device. Give it an offline synthesizer's engine to hear what it plays. */
+export function createFakeHost({ engine = createFakeEngine(), sampleRate = 48000 } = {}) {
+  const { getState, setState, subscribe } = createStore({
+    status: 'starting',
+    sampleRate,
+    bufferFrames: 256,
+    canChooseBuffer: true,
+    loadPercent: 0,
+    lateBlocks: 0,
+  });
+  const interruptions = createSignal();
+  const resumeRequests = createSignal();
+  const faults = createSignal();
+  let isBusy = false;
+
+  async function enter(status, call) {
+    if (isBusy) throw new Error('A host takes one call at a time');
+    host.calls.push(call);
+    isBusy = true;
+    await Promise.resolve();
+    isBusy = false;
+    if (status === 'running' && host.refusal) throw host.refusal;
+    setState({ status });
+  }
+
+  const host = {
+    engine,
+    getState,
+    subscribe,
+    onInterruption: interruptions.subscribe,
+    onResumeNeeded: resumeRequests.subscribe,
+    onFault: faults.subscribe,
+    start: ({ bufferFrames }) => enter('running', `start ${bufferFrames}`),
+    resume: () => enter('running', 'resume'),
+    suspend: () => enter('suspended', 'suspend'),
+
+    calls: [],
+    /** While this is an error, the device refuses to start. */
+    refusal: null,
+    interrupt() {
+      setState({ status: 'interrupted' });
+      interruptions.emit();
+    },
+    endInterruption: () => resumeRequests.emit(),
+    fault: faults.emit,
+  };
+  return host;
+}
+
+export function createFakeRouting() {
+  const { getState, setState, subscribe } = createStore({ kind: 'unavailable' });
+  return {
+    getStatus: getState,
+    onChange: subscribe,
+    refresh: async () => {},
+    setKind: (kind) => setState({ kind }),
+  };
+}
