@@ -12,3 +12,13 @@ export const MAX_ZIP_ENTRIES = 1000;
 export const MAX_ZIP_ENTRY_BYTES = MEGABYTE;
 
 export const MAX_PRESET_BYTES = MEGABYTE;
+
+export const MAX_WAVE_CHANNELS = 32;
+
+/** A backup is read and written one part at a time, so only a part needs to fit in memory. */
+export const MAX_BACKUP_BYTES = 2048 * MEGABYTE;
+
+/** The library, or one recording. */
+export const MAX_BACKUP_PART_BYTES = 64 * MEGABYTE;
+
+export const MAX_BACKUP_PARTS = 10000;

@@ -15,3 +15,8 @@ export function safeFileName(name, extension) {
     .replace(/^[. ]+|[. ]+$/g, '');
   return `${WINDOWS_DEVICE.test(stem) ? '_' : ''}${stem || 'Untitled'}.${extension}`;
 }
+
+/** The last part of a path. Some Windows tools zip paths with backslashes. */
+export const baseName = (path) => path.split(/[/\\]/).pop();
+
+export const stemOf = (path) => baseName(path).replace(/\.[a-z]\w*$/i, '');

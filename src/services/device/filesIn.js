@@ -60,10 +60,22 @@ async function filesBehind(link) {
   return file.exists ? [asIncoming(file, file.name)] : [];
 }
 
+let picking = false;
+
 /** Offers every file, since we know one by its content and not by its type. */
 export async function pick() {
-  const { canceled, assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
-  return canceled ? null : asIncoming(new File(assets[0].uri), assets[0].name);
+  // The picker throws at a second call, as from a double tap.
+  if (picking) return null;
+  picking = true;
+  try {
+    const { canceled, assets } = await getDocumentAsync({
+      type: '*/*',
+      copyToCacheDirectory: true,
+    });
+    return canceled ? null : asIncoming(new File(assets[0].uri), assets[0].name);
+  } finally {
+    picking = false;
+  }
 }
 
 /** Hands over shared and opened files, the one that launched the app included. */

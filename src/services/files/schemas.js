@@ -1,0 +1,57 @@
+import * as v from 'valibot';
+import { WAVE_FRAMES } from '../../constants/limits';
+import { fitName } from '../../utils/names';
+import { isObject } from '../../utils/objects';
+import { refusal } from '../../utils/refusal';
+import { waveFromText } from '../../utils/waveText';
+
+// The parts that preset files and backups share. Each message ends a sentence that starts with
+// the value's path.
+
+/** An object whose keys someone else reads. */
+export const looseValues = v.custom(isObject, 'must be an object');
+
+export const objectOf = (entries) => v.pipe(looseValues, v.object(entries, 'is missing'));
+
+export const listOf = (item) => v.optional(v.array(item, 'must be a list'), () => []);
+
+/** Any name is made to fit. A text editor may have left one such as 808 without its quotes. */
+export const nameOr = (fallback) =>
+  v.pipe(
+    v.nullish(v.union([v.string(), v.number()], 'must be text'), ''),
+    v.transform((text) => fitName(String(text), fallback))
+  );
+
+export const waveText = v.custom(
+  (text) => waveFromText(text) !== null,
+  `must be ${WAVE_FRAMES} samples in base64`
+);
+
+const versioned = objectOf({
+  version: v.pipe(
+    v.union([v.number(), v.string()], 'must be a number'),
+    v.transform(Number),
+    v.minValue(1, 'must be a number, 1 or more')
+  ),
+});
+
+function parse(schema, value, message) {
+  const { success, output, issues } = v.safeParse(schema, value, { abortEarly: true });
+  if (success) return output;
+  throw refusal(message, `Its "${v.getDotPath(issues[0])}" ${issues[0].message}`);
+}
+
+export const hasFormat = (value, format) =>
+  typeof value?.format === 'string' && value.format.trim().toLowerCase() === format;
+
+/** Reads a file of ours by its schema, or refuses it with `message` and the first fault. */
+export function readVersioned(value, { latestVersion, schema, message }) {
+  const { version } = parse(versioned, value, message);
+  if (version > latestVersion) {
+    throw refusal(
+      message,
+      `A newer Quartal wrote it (version ${version}; this one reads ${latestVersion}). Update the app to open it`
+    );
+  }
+  return parse(schema, value, message);
+}

@@ -1,0 +1,74 @@
+import { Inflate, ZipPassThrough } from 'fflate';
+import { unsupported } from '../refusals';
+import { damagedZip, numbersIn, readRange } from './directory';
+
+const LOCAL_SIGNATURE = 0x04034b50;
+const LOCAL_HEADER_BYTES = 30;
+const STORED = 0;
+const DEFLATED = 8;
+
+/** How much is checksummed between two chances to pause. */
+export const SLICE_BYTES = 64 * 1024;
+
+// A byte can inflate to 1,032, so small steps bound the work done past a false size.
+const INFLATE_STEP_BYTES = 256;
+
+// Deflate spends at most 15 bits on a byte, after a table of codes.
+const mostPackedBytes = (bytes) => 2 * bytes + 1024;
+
+async function readPacked(source, entry, length) {
+  if (entry.encrypted) throw unsupported('It is protected by a password');
+  if (entry.method !== STORED && entry.method !== DEFLATED) {
+    throw unsupported('It is packed by a method other than Deflate; unzip it first');
+  }
+  const { u16, u32 } = numbersIn(await readRange(source, entry.headerStart, LOCAL_HEADER_BYTES));
+  if (u32(0) !== LOCAL_SIGNATURE) throw damagedZip();
+  const start = entry.headerStart + LOCAL_HEADER_BYTES + u16(26) + u16(28);
+  return readRange(source, start, Math.min(entry.packedSize, mostPackedBytes(length)));
+}
+
+async function inflate(packed, length, pace) {
+  const bytes = new Uint8Array(length);
+  let filled = 0;
+  const stream = new Inflate((chunk) => {
+    const wanted = chunk.subarray(0, length - filled);
+    bytes.set(wanted, filled);
+    filled += wanted.length;
+  });
+  for (let start = 0; start < packed.length && filled < length; start += INFLATE_STEP_BYTES) {
+    try {
+      stream.push(packed.subarray(start, start + INFLATE_STEP_BYTES));
+    } catch {
+      throw damagedZip();
+    }
+    await pace();
+  }
+  return bytes.subarray(0, filled);
+}
+
+// fflate offers its CRC-32 only through a zip entry.
+async function checksum(bytes, pace) {
+  const entry = Object.assign(new ZipPassThrough(''), { ondata() {} });
+  for (let start = 0; start < bytes.length; start += SLICE_BYTES) {
+    entry.push(bytes.subarray(start, start + SLICE_BYTES));
+    await pace();
+  }
+  entry.push(new Uint8Array(0), true);
+  return entry.crc >>> 0;
+}
+
+/** The first `length` bytes of an entry, or all of a shorter one. The rest is never unpacked. */
+export async function peek(source, entry, length, pace) {
+  const wanted = Math.min(length, entry.size);
+  const packed = await readPacked(source, entry, wanted);
+  const bytes = entry.method === STORED ? packed : await inflate(packed, wanted, pace);
+  if (bytes.length < wanted) throw damagedZip();
+  return bytes.subarray(0, wanted);
+}
+
+/** A whole entry, checked against its checksum. The caller has checked its size. */
+export async function unpack(source, entry, pace) {
+  const bytes = await peek(source, entry, entry.size, pace);
+  if ((await checksum(bytes, pace)) !== entry.crc) throw damagedZip();
+  return bytes;
+}
