@@ -30,7 +30,7 @@ module.exports = [
     rules: { 'no-restricted-imports': ['error', 'react'] },
   },
   {
-    files: ['dev/**', 'test/**', '*.config.js', 'modules/*/plugin/**'],
+    files: ['dev/**', 'test/**', 'tooling/**', '*.config.js', 'modules/*/plugin/**'],
     languageOptions: { globals: globals.node },
   },
   { files: ['test/**'], languageOptions: { globals: globals.jest } },

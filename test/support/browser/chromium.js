@@ -1,0 +1,35 @@
+import { execSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { chromium } from 'playwright-core';
+
+const onPath = (name) =>
+  process.env.PATH.split(path.delimiter).map((folder) => path.join(folder, name));
+
+function find() {
+  return [
+    process.env.CHROME_PATH,
+    ...['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'].flatMap(onPath),
+    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+    '/Applications/Chromium.app/Contents/MacOS/Chromium',
+    `${process.env.PROGRAMFILES}\\Google\\Chrome\\Application\\chrome.exe`,
+    chromium.executablePath(),
+  ].find((file) => file && existsSync(file));
+}
+
+function install() {
+  const sudo = process.getuid?.() === 0 ? '' : 'sudo -n ';
+  const fromDebian = `${sudo}apt-get update && ${sudo}apt-get install -y --no-install-recommends chromium`;
+  execSync(`(${fromDebian}) || npx playwright-core install chromium`, { stdio: 'inherit' });
+}
+
+/** The path of a Chrome or Chromium, which is installed if the machine has none. */
+export function ensureChromium() {
+  if (!find()) install();
+  const file = find();
+  if (!file) throw new Error('No Chrome or Chromium was found. Set CHROME_PATH to one.');
+  return file;
+}
+
+export const launchChromium = (args = []) =>
+  chromium.launch({ executablePath: ensureChromium(), args: ['--disable-gpu', ...args] });
