@@ -1,8 +1,14 @@
-import { runExpo } from './expo';
+import path from 'node:path';
+
+import { ROOT, runExpo } from './expo';
+import { registerServiceWorker, writeServiceWorker } from './serviceWorker';
 
 async function build() {
-  await runExpo('export', '--platform', 'web', '--output-dir', 'dist');
-  console.log('Built the web app in dist/');
+  const site = path.join(ROOT, 'dist');
+  await runExpo('export', '--platform', 'web', '--output-dir', site);
+  await registerServiceWorker(site);
+  const bytes = await writeServiceWorker(site);
+  console.log(`Built the web app in dist/ (${(bytes / 1e6).toFixed(1)} MB)`);
 }
 
 build().catch((error) => {

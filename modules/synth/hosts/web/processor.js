@@ -1,4 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor, sampleRate */
 import { createLiveKernel } from '../liveKernel';
 
 class SynthProcessor extends AudioWorkletProcessor {
