@@ -95,6 +95,8 @@ export function describePads(params) {
     const litStep = lights.stepAt(lights.nearestRung(centre));
     if (litStep < centre - padSteps / 2 || litStep >= centre + padSteps / 2) return pad;
     if (modulo(litStep - rootStep, divisions) !== 0) return { ...pad, tone: 'light' };
+    // An octave's number would run into that of a step, or of cents.
+    if (!/\D$/.test(pad.text)) return { ...pad, tone: 'root' };
     return { ...pad, tone: 'root', octave: octaveOfStep(litStep + capoSteps, divisions) };
   }
 

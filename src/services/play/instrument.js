@@ -35,6 +35,7 @@ export function createInstrument({ clock, engine, patch }) {
     getState: rules.getState,
     subscribe: rules.subscribe,
     snapshot: rules.snapshot,
+    isSounding: rules.isSounding,
     listen: stream.listen,
     /** Hears each event after the rules have played it. */
     onInput: input.subscribe,

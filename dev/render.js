@@ -1,0 +1,60 @@
+import { open, readFile, rename, rm, stat } from 'node:fs/promises';
+import { constants } from 'node:os';
+import path from 'node:path';
+import { getSystemErrorMap } from 'node:util';
+
+import { createOfflineSynth } from '../modules/synth/offline';
+import { checkTakeSize, readTakeFile } from '../src/services/takes/readTake';
+import { wavChunks } from '../src/services/takes/wavChunks';
+import { refusal } from '../src/utils/refusal';
+
+// npm runs a script in the project's root, and says in INIT_CWD where it was called from.
+const locate = (name) => path.resolve(process.env.INIT_CWD ?? '.', name);
+
+const blame = (name) => (error) => {
+  throw refusal(name, error.detail ?? getSystemErrorMap().get(error.errno)?.[1] ?? error.message);
+};
+
+async function loadTake(file) {
+  const found = await stat(file);
+  if (!found.isFile()) throw new Error('It is not a file');
+  checkTakeSize(found.size);
+  return readTakeFile(await readFile(file));
+}
+
+/** The file appears under its name only once it is whole. */
+async function writeWav(take, file) {
+  const found = await stat(file).catch(() => null);
+  if (found && !found.isFile()) throw new Error('It is not a file');
+  const draft = path.join(path.dirname(file), `.quartal-${process.pid}.part`);
+  const discard = () => rm(draft, { force: true });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.on(signal, () => discard().then(() => process.exit(128 + constants.signals[signal])));
+  }
+  const handle = await open(draft, 'wx');
+  try {
+    for (const { bytes } of wavChunks(take, createOfflineSynth)) await handle.writeFile(bytes);
+    await handle.close();
+    await rename(draft, file);
+  } catch (error) {
+    await handle.close();
+    await discard();
+    throw error;
+  }
+}
+
+async function main(names) {
+  if (names.length !== 2) throw refusal('Usage', 'npm run render -- take.json out.wav');
+  const [takeName, wavName] = names;
+  if (locate(takeName) === locate(wavName)) throw refusal(wavName, 'It would replace the take');
+  const take = await loadTake(locate(takeName)).catch(blame(takeName));
+  await writeWav(take, locate(wavName)).catch(blame(wavName));
+  console.log(`Wrote ${wavName}: ${take.seconds} s at ${take.sampleRate} Hz`);
+  const late = take.events.filter(({ t }) => t > take.seconds).length;
+  if (late > 0) console.log(`${late} of its events lie past the end, and were not played`);
+}
+
+main(process.argv.slice(2)).catch((error) => {
+  console.error(`${error.message}: ${error.detail}`.replace(/\s+/g, ' '));
+  process.exitCode = 1;
+});
