@@ -36,7 +36,7 @@ export function createHeldNotes({ wire, config }) {
 
   function prepareChannel(note) {
     const bend = bendOf(note);
-    const lastBend = wire.sentValue(note.bendControl) ?? BEND_CENTRE;
+    const lastBend = wire.valueAtReceiver(note.bendControl);
     if (bend !== BEND_CENTRE || lastBend !== BEND_CENTRE) wire.putControl(note.bendControl, bend);
     if (note.heightControl) wire.putControl(note.heightControl, scaleHeight(note.voice, 0));
   }

@@ -1,3 +1,5 @@
+import { BEND_CENTRE } from './pitch';
+
 /** MIDI 1.0 channel messages as arrays of bytes. Channels are numbered from 1. */
 
 export const NOTE_OFF = 0x80;
@@ -64,6 +66,9 @@ const control = (kind, channel, number = 0) => status(kind, channel) | (number <
 export const channelOfControl = (id) => (id & 0x0f) + 1;
 
 export const bendControl = (channel) => control(PITCH_BEND, channel);
+
+/** Receivers agree only on where a reset leaves the bend. */
+export const valueAfterReset = (id) => ((id & 0xf0) === PITCH_BEND ? BEND_CENTRE : undefined);
 
 const HEIGHT_CONTROLLERS = { cc74: CC.brightness, cc1: CC.modulation, cc11: CC.expression };
 

@@ -1,4 +1,4 @@
-import { appendControl, channelOfControl, resetControllers } from './messages';
+import { appendControl, channelOfControl, resetControllers, valueAfterReset } from './messages';
 
 // A five-pin cable carries 3.125 bytes a millisecond. The rest is room for notes, which never wait.
 const BYTES_PER_MS = 2.8;
@@ -28,10 +28,21 @@ export function createWire({ clock, send }) {
     appendControl(bytes, control, value);
   }
 
+  const valueAtReceiver = (control) => sentValues.get(control) ?? valueAfterReset(control);
+
+  function hurry(control) {
+    const value = waitingValues.get(control);
+    if (waitingValues.delete(control) && value !== valueAtReceiver(control))
+      putControl(control, value);
+  }
+
   const hasRoom = () => backlogBytes + bytes.length + CONTROL_BYTES <= BURST_BYTES;
 
-  function putIfRoom(value, control) {
-    if (hasRoom()) putControl(control, value);
+  function putWhatFits() {
+    for (const control of waitingValues.keys()) {
+      hurry(control);
+      if (!hasRoom()) return;
+    }
   }
 
   function retry() {
@@ -44,7 +55,7 @@ export function createWire({ clock, send }) {
     const nowMs = clock.now();
     backlogBytes = Math.max(0, backlogBytes - (nowMs - flushedAtMs) * BYTES_PER_MS);
     flushedAtMs = nowMs;
-    if (hasRoom()) waitingValues.forEach(putIfRoom);
+    if (hasRoom()) putWhatFits();
     backlogBytes += bytes.length;
 
     if (waitingValues.size > 0 && !isRetryDue) {
@@ -65,17 +76,11 @@ export function createWire({ clock, send }) {
     put,
     putControl,
     flush,
-    /** The value that the receiver has, or undefined if none went since the channel's reset. */
-    sentValue: (control) => sentValues.get(control),
-    /** Sends a value when there is room for it, unless the receiver has it already. */
-    offerControl(control, value) {
-      if (sentValues.get(control) === value) waitingValues.delete(control);
-      else waitingValues.set(control, value);
-    },
+    valueAtReceiver,
+    /** Sends a value when there is room for it, unless the receiver has it by then. */
+    offerControl: (control, value) => waitingValues.set(control, value),
     /** Lets a waiting value go at once. */
-    hurry(control) {
-      if (waitingValues.has(control)) putControl(control, waitingValues.get(control));
-    },
+    hurry,
     hasMovedControls: (channel) => controlsSentOn(channel).length > 0,
     resetChannel(channel) {
       controlsSentOn(channel).forEach((control) => sentValues.delete(control));

@@ -1,0 +1,51 @@
+import { createFakeMidiPort } from '../../fakes/midiPort';
+import { createMidiReceiver } from '../../support/midiReceiver';
+import { connectMidiRig } from '../../support/midiRig';
+
+const hex = (byte) => byte.toString(16).toUpperCase().padStart(2, '0');
+
+/**
+ * A connected rig with a model synth behind each id. `take(id)` gives the messages that arrived
+ * since the last call, as in "91 3C 64".
+ */
+export async function connectMonitor({ ids = ['synth'], hasVirtualSource, ...options } = {}) {
+  const synths = {};
+  const lines = {};
+  const port = createFakeMidiPort({
+    hasVirtualSource,
+    destinations: ids.map((id) => ({ id, name: id, kind: 'hardware' })),
+    deliver(bytes, id) {
+      (synths[id] ??= createMidiReceiver()).receive(bytes);
+      const text = bytes.map(hex).join(' ');
+      (lines[id] ??= []).push(...text.split(/ (?=[89A-F])/));
+    },
+  });
+  const rig = await connectMidiRig({ port, ...options });
+  const take = (id = ids[0]) => lines[id]?.splice(0) ?? [];
+  const [greeting] = ids.map((id) => take(id));
+  const replug = (id) => port.plug({ id, name: id, kind: 'hardware' });
+  return { ...rig, synths, synth: synths[ids[0]], take, greeting, replug };
+}
+
+const controls = (channel, pairs) => pairs.map((pair) => `${hex(0xaf + channel)} ${pair}`);
+
+export const channelsFrom = (first, last) =>
+  Array.from({ length: Math.abs(last - first) + 1 }, (_, n) => first + n * Math.sign(last - first));
+
+export const zoneLines = (manager, size) =>
+  controls(manager, ['65 00', '64 06', `06 ${hex(size)}`]);
+
+export const rangeLines = (channels, semis) =>
+  channels.flatMap((channel) =>
+    controls(channel, ['79 00', '65 00', '64 00', `06 ${hex(semis)}`, '26 00', '65 7F', '64 7F'])
+  );
+
+export const allOffLines = (channels) =>
+  channels.flatMap((channel) => controls(channel, ['40 00', '7B 00', '78 00']));
+
+export const DEFAULT_SETUP = [...zoneLines(1, 8), ...rangeLines(channelsFrom(2, 9), 48)];
+
+export const DEFAULT_ALL_OFF = allOffLines(channelsFrom(1, 9));
+
+/** Only the note-ons and note-offs. */
+export const notesIn = (lines) => lines.filter((line) => /^[89]/.test(line));
