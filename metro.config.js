@@ -6,6 +6,9 @@ const { getBundleModeMetroConfig } = require('react-native-worklets/bundleMode')
 
 const config = getBundleModeMetroConfig(getDefaultConfig(__dirname));
 
+config.resolver.sourceExts.push('md');
+config.transformer.babelTransformerPath = require.resolve('./tooling/transformer');
+
 config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, '.cache', 'metro') }),
 ];

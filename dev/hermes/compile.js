@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { ROOT, runExpo } from '../expo';
+import { ROOT, runExpo } from '../../tooling/expo';
 
 const CONFIG_FILES = ['package-lock.json', 'babel.config.js', 'metro.config.js'];
 

@@ -2,7 +2,7 @@ import { mkdirSync } from 'node:fs';
 import path from 'node:path';
 
 import { startStage, WINDOWS } from '../../test/support/browser/app';
-import { ROOT } from '../expo';
+import { ROOT } from '../../tooling/expo';
 import { allScenes } from './allScenes';
 
 const FOLDER = path.join(ROOT, '.cache', 'screenshots');

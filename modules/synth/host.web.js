@@ -1,4 +1,4 @@
-// eslint-disable-next-line import/no-unresolved -- hosts/web/metro.js gives Metro this module.
+// eslint-disable-next-line import/no-unresolved -- tooling/webProcessor.js gives Metro this module.
 import processorSource from 'synth-processor-source';
 
 import { createWebHost } from './hosts/web/webHost';

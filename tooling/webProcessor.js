@@ -1,12 +1,13 @@
-/* global __dirname */
 const { existsSync, mkdirSync, readFileSync, watch, writeFileSync } = require('node:fs');
 const path = require('node:path');
 
 const { buildSync } = require('esbuild');
 
+const SYNTH = path.join(__dirname, '..', 'modules', 'synth');
+
 const bundleProcessor = () =>
   buildSync({
-    entryPoints: [path.join(__dirname, 'processor.js')],
+    entryPoints: [path.join(SYNTH, 'hosts', 'web', 'processor.js')],
     bundle: true,
     minify: true,
     target: 'es2020',
@@ -29,7 +30,7 @@ function withWebProcessor(config, folder) {
 
   mkdirSync(folder, { recursive: true });
   write();
-  watch(path.join(__dirname, '..', '..'), { recursive: true, persistent: false }, () => {
+  watch(SYNTH, { recursive: true, persistent: false }, () => {
     try {
       write();
     } catch {
