@@ -1,10 +1,111 @@
-import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet } from 'react-native';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { COLOR } from './src/constants/theme';
+import { createAudioRouting } from './modules/quartal-io/audioRouting';
+import { createMidiPort } from './modules/quartal-io/midiPort';
+import { systemGestures } from './modules/quartal-io/systemGestures';
+import { createAudioHost } from './modules/synth/host';
+import ErrorBoundary from './src/components/ErrorBoundary';
+import DialogLayer from './src/components/layout/DialogLayer';
+import Stage from './src/components/layout/Stage';
+import {
+  AudioProvider,
+  DeviceProvider,
+  ExchangeProvider,
+  HintsProvider,
+  InstrumentProvider,
+  LibraryProvider,
+  MidiProvider,
+  NoticesProvider,
+  PatchProvider,
+  RecordingsProvider,
+} from './src/contexts';
+import ErrorScreen from './src/screens/ErrorScreen';
+import PlayScreen from './src/screens/PlayScreen';
+import { createQuartal } from './src/services/createQuartal';
+import { systemClock } from './src/services/device/clock';
+import { readFactoryPresets } from './src/services/device/factoryPresets';
+import { files } from './src/services/device/files';
+import { loadFonts } from './src/services/device/fonts';
+import { fullScreen } from './src/services/device/fullScreen';
+import { haptics } from './src/services/device/haptics';
+import { newId } from './src/services/device/ids';
+import { keys } from './src/services/device/keys';
+import { keyValue } from './src/services/device/keyValue';
+import { lifecycle } from './src/services/device/lifecycle';
+import { holdScreen } from './src/services/device/screen';
+import { takeStore } from './src/services/device/takeStore';
+import { openExportThread } from './workers/exportThread';
+
+const host = createAudioHost();
+const quartal = createQuartal({
+  host,
+  routing: createAudioRouting({ host }),
+  midiPort: createMidiPort(),
+  clock: systemClock,
+  keyValue,
+  takeStore,
+  files,
+  readFactoryPresets,
+  openExportThread,
+  lifecycle,
+  haptics,
+  newId,
+});
+const device = { keys, fullScreen, systemGestures };
+
+const stopAllSound = () => quartal.instrument.handle({ type: 'panic' });
+
+preventAutoHideAsync();
+// Without its fonts the instrument still plays.
+const launched = Promise.allSettled([quartal.start(), loadFonts()]);
 
 export default function App() {
-  return <LinearGradient colors={[COLOR.stageTop, COLOR.stageBottom]} style={styles.stage} />;
-}
+  const [ready, setReady] = useState(false);
 
-const styles = StyleSheet.create({ stage: { flex: 1 } });
+  useEffect(() => {
+    launched.then(() => setReady(true));
+    systemGestures.guard();
+    holdScreen();
+    return lifecycle.onForeground(holdScreen);
+  }, []);
+
+  useEffect(() => {
+    if (!ready) return;
+    hideSplash();
+    quartal.loadRest();
+  }, [ready]);
+
+  return (
+    <Stage>
+      <StatusBar hidden />
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ErrorBoundary fallback={ErrorScreen} onError={stopAllSound}>
+          <DeviceProvider value={device}>
+            <NoticesProvider value={quartal.notices}>
+              <LibraryProvider value={quartal.library}>
+                <PatchProvider value={quartal.patch}>
+                  <InstrumentProvider value={quartal.instrument}>
+                    <AudioProvider value={quartal.audio}>
+                      <MidiProvider value={quartal.midi}>
+                        <RecordingsProvider value={quartal.recordings}>
+                          <ExchangeProvider value={quartal.exchange}>
+                            <HintsProvider value={quartal.hints}>
+                              <DialogLayer>{ready && <PlayScreen />}</DialogLayer>
+                            </HintsProvider>
+                          </ExchangeProvider>
+                        </RecordingsProvider>
+                      </MidiProvider>
+                    </AudioProvider>
+                  </InstrumentProvider>
+                </PatchProvider>
+              </LibraryProvider>
+            </NoticesProvider>
+          </DeviceProvider>
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </Stage>
+  );
+}

@@ -11,7 +11,10 @@ const zones = [
   { target: './src', from: './modules', message: 'App.js hands the backings to the services.' },
   { target: './modules', from: LAYERS.slice(2) },
   { target: './modules/synth/kernel', from: ['./src', './node_modules'] },
-  { target: ['./src', './modules', './App.js', './index.js'], from: ['./test', './dev'] },
+  {
+    target: ['./src', './modules', './workers', './App.js', './index.js'],
+    from: ['./test', './dev'],
+  },
 ];
 
 module.exports = [

@@ -1,5 +1,10 @@
 import { registerRootComponent } from 'expo';
 
-import App from './App';
+import { hasNativeAudio } from './modules/synth/host';
 
-registerRootComponent(App);
+// The app cannot even be imported in Expo Go, which lacks its native modules.
+registerRootComponent(
+  hasNativeAudio
+    ? require('./App').default
+    : require('./src/screens/DevelopmentBuildScreen').default
+);

@@ -22,6 +22,7 @@ const onPhone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/test/phone/**/*.test.js'],
   modulePathIgnorePatterns: ['<rootDir>/.cache/'],
+  transform: { '\\.md$': '<rootDir>/tooling/markdown.js', '\\.mjs$': 'babel-jest' },
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   transformIgnorePatterns: [

@@ -208,22 +208,30 @@ const reverb = section('effects', 'Reverb', {
   reverbSize: amountField('Reverb size', 0.5, { help: 'From a small room to a long hall.' }),
 });
 
+const SECTIONS = [
+  oscillator,
+  tone,
+  envelope,
+  temperament,
+  intonation,
+  polyphony,
+  scale,
+  grid,
+  pads,
+  whammy,
+  filter,
+  delay,
+  reverb,
+];
+
 /** Every field of PatchParams, in the order that the menu shows them. */
-export const PARAMETERS = {
-  ...oscillator,
-  ...tone,
-  ...envelope,
-  ...temperament,
-  ...intonation,
-  ...polyphony,
-  ...scale,
-  ...grid,
-  ...pads,
-  ...whammy,
-  ...filter,
-  ...delay,
-  ...reverb,
-};
+export const PARAMETERS = Object.assign({}, ...SECTIONS);
+
+/** The same fields as `{ tab, title, fields }`, a section at a time. */
+export const PARAMETER_SECTIONS = SECTIONS.map((table) => {
+  const fields = Object.values(table);
+  return { tab: fields[0].tab, title: fields[0].section, fields };
+});
 
 export const DEFAULT_PARAMS = Object.freeze(defaultsOf(PARAMETERS));
 

@@ -1,10 +1,12 @@
-import { useSyncExternalStore } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
+import { pick } from '../utils/objects';
 import { serviceContext } from './serviceContext';
 
 // A context carries a service, which never changes, so a change of state re-renders only the
 // components that read it through `useStoreValue`.
 export const [NoticesProvider, useNotices] = serviceContext('Notices');
+export const [HintsProvider, useHints] = serviceContext('Hints');
 export const [PatchProvider, usePatch] = serviceContext('Patch');
 export const [InstrumentProvider, useInstrument] = serviceContext('Instrument');
 export const [AudioProvider, useAudio] = serviceContext('Audio');
@@ -25,4 +27,18 @@ export function useStoreValue(service, select = whole) {
 
 export function useParam(key) {
   return useStoreValue(usePatch(), (state) => state.params[key]);
+}
+
+function paramsSelector(keys) {
+  let chosen = {};
+  return ({ params }) => {
+    if (keys.some((key) => params[key] !== chosen[key])) chosen = pick(params, keys);
+    return chosen;
+  };
+}
+
+/** Some of the params, in an object that stays the same until one of them changes. */
+export function useParams(keys) {
+  const select = useMemo(() => paramsSelector(keys), [keys]);
+  return useStoreValue(usePatch(), select);
 }

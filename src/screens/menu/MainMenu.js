@@ -1,0 +1,66 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import {
+  DarkTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import Panel from '../../components/layout/Panel';
+import { TAB_TITLES } from '../../constants/tabs';
+import { COLOR } from '../../constants/theme';
+import ManualTab from '../manual/ManualTab';
+import AudioTab from './AudioTab';
+import EffectsTab from './EffectsTab';
+import MidiTab from './MidiTab';
+import SoundTab from './SoundTab';
+import SurfaceTab from './SurfaceTab';
+import TabBar from './TabBar';
+import TuningTab from './TuningTab';
+import WhileFocused from './WhileFocused';
+
+const Tabs = createBottomTabNavigator();
+
+const PAGES = {
+  sound: SoundTab,
+  tuning: TuningTab,
+  surface: SurfaceTab,
+  effects: EffectsTab,
+  midi: MidiTab,
+  audio: AudioTab,
+  manual: ManualTab,
+};
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLOR.panel } };
+
+export default function MainMenu({ tab, onTab, onClose }) {
+  const navigation = useNavigationContainerRef();
+  useEffect(() => {
+    if (navigation.isReady() && navigation.getCurrentRoute().name !== tab) navigation.navigate(tab);
+  }, [navigation, tab]);
+
+  return (
+    <Panel title={TAB_TITLES[tab]} label="Main menu" testID="menu" onClose={onClose}>
+      <NavigationContainer
+        ref={navigation}
+        theme={THEME}
+        documentTitle={{ enabled: false }}
+        onStateChange={({ routes, index }) => onTab(routes[index].name)}
+      >
+        <Tabs.Navigator
+          initialRouteName={tab}
+          backBehavior="none"
+          // Native screens would bring view controllers that decide the system gestures for us.
+          detachInactiveScreens={false}
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <WhileFocused>{children}</WhileFocused>}
+          tabBar={(props) => <TabBar {...props} />}
+        >
+          {Object.entries(PAGES).map(([name, page]) => (
+            <Tabs.Screen key={name} name={name} component={page} />
+          ))}
+        </Tabs.Navigator>
+      </NavigationContainer>
+    </Panel>
+  );
+}

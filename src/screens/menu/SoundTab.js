@@ -1,0 +1,9 @@
+import ParamControl from '../../components/ParamControl';
+import ParamPage from './ParamPage';
+import WaveDisplay from './WaveDisplay';
+
+const INSTEAD = { wave: <ParamControl paramKey="wave" bare />, customWaveId: <WaveDisplay /> };
+
+export default function SoundTab() {
+  return <ParamPage tab="sound" instead={INSTEAD} />;
+}

@@ -1,0 +1,43 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { StyleSheet } from 'react-native';
+
+import Button from '../../components/controls/Button';
+import ScrollArea from '../../components/controls/ScrollArea';
+import EmptyState from '../../components/layout/EmptyState';
+import Panel from '../../components/layout/Panel';
+import ParamControl from '../../components/ParamControl';
+import { useLibrary, useStoreValue } from '../../contexts';
+import { EMPTY_MENU_TEXT } from './words';
+
+export default function PerformanceOverlay({ onEdit, onClose }) {
+  const items = useStoreValue(useLibrary().performanceList, (state) => state.items);
+  const edit = (
+    <Button
+      title="Edit"
+      label="Edit the performance menu"
+      testID="edit-performance"
+      tone={items.length ? 'plain' : 'active'}
+      onPress={onEdit}
+      faceStyle={styles.edit}
+    />
+  );
+
+  return (
+    <Panel label="Performance" testID="performance" actions={edit} onClose={onClose}>
+      {items.length === 0 ? (
+        <EmptyState icon={SlidersHorizontal} text={EMPTY_MENU_TEXT} />
+      ) : (
+        <ScrollArea contentStyle={styles.list}>
+          {items.map(({ id, paramKey }) => (
+            <ParamControl key={id} paramKey={paramKey} narrow />
+          ))}
+        </ScrollArea>
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  edit: { minHeight: 30, marginLeft: -4 },
+  list: { paddingHorizontal: 12 },
+});

@@ -1,0 +1,1 @@
+export const EMPTY_MENU_TEXT = 'Add controls to build your menu';

@@ -1,0 +1,60 @@
+import { useEffect, useLayoutEffect, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { useMeasuredSize } from '../../components/hooks/useMeasuredSize';
+import { useAudio, useDevice, useInstrument, useParams, usePatch } from '../../contexts';
+import { connectKeyboard } from '../../services/play/keyboard';
+import { createTouchTracker } from '../../services/play/touchTracker';
+import { describePads, PAD_KEYS } from '../../utils/layout';
+import { followTouches } from './followTouches';
+import Lights from './Lights';
+import { padMetrics, TOP_GAP } from './padMetrics';
+import Pads from './Pads';
+
+export default function Grid() {
+  const instrument = useInstrument();
+  const { wake } = useAudio();
+  const { keys } = useDevice();
+  const patch = usePatch();
+  const params = useParams(PAD_KEYS);
+  const { rows, columns } = params;
+  const [size, onLayout] = useMeasuredSize();
+  const pads = useMemo(() => describePads(params), [params]);
+  const metrics = useMemo(() => padMetrics(size, rows, columns), [size, rows, columns]);
+
+  const tracker = useMemo(() => createTouchTracker(instrument.handle), [instrument]);
+  const gesture = useMemo(() => followTouches(tracker, { wake, top: TOP_GAP }), [tracker, wake]);
+  useLayoutEffect(
+    () => tracker.setGeometry({ ...size, rows, columns }),
+    [tracker, size, rows, columns]
+  );
+  useEffect(() => tracker.cancel, [tracker]);
+  useEffect(
+    () => connectKeyboard({ keys, instrument, patch, wake }),
+    [keys, instrument, patch, wake]
+  );
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View style={styles.reach}>
+        <View
+          testID="grid"
+          accessible
+          role="application"
+          aria-label={`Playing surface, ${rows} rows of ${columns} pads`}
+          onLayout={onLayout}
+          style={styles.grid}
+        >
+          {size.width > 0 && <Pads pads={pads} metrics={metrics} />}
+          <Lights pads={pads} metrics={metrics} />
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  reach: { flex: 1, paddingTop: TOP_GAP },
+  grid: { flex: 1 },
+});

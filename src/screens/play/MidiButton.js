@@ -1,0 +1,53 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import Button from '../../components/controls/Button';
+import { COLOR } from '../../constants/theme';
+import { useMidi, useStoreValue } from '../../contexts';
+import { systemClock } from '../../services/device/clock';
+
+const BLINK_MS = 180;
+
+/** Opens the MIDI tab. Its light is on while a destination is connected, and blinks with traffic. */
+export default function MidiButton({ onPress }) {
+  const midi = useMidi();
+  const count = useStoreValue(midi, (state) => state.connectedCount);
+  const scale = useSharedValue(1);
+  const blink = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+
+  useEffect(() => {
+    let blinkedMs = -Infinity;
+    return midi.onActivity(() => {
+      if (systemClock.now() - blinkedMs < BLINK_MS) return;
+      blinkedMs = systemClock.now();
+      const half = { duration: BLINK_MS / 2 };
+      requestAnimationFrame(() =>
+        scale.set(withSequence(withTiming(1.6, half), withTiming(1, half)))
+      );
+    });
+  }, [midi, scale]);
+
+  return (
+    <Button
+      title={count ? `MIDI ${count}` : 'MIDI'}
+      label={`MIDI: ${count || 'none'} connected`}
+      testID="open-midi"
+      onPress={onPress}
+      faceStyle={styles.face}
+    >
+      <Animated.View testID="midi-led" style={[styles.led, count > 0 && styles.on, blink]} />
+    </Button>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { paddingHorizontal: 10 },
+  led: { width: 8, height: 8, borderRadius: 4, borderWidth: 1, borderColor: COLOR.quiet },
+  on: { borderColor: COLOR.led, backgroundColor: COLOR.led, boxShadow: `0 0 6px ${COLOR.led}` },
+});

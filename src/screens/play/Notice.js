@@ -1,0 +1,48 @@
+import X from 'lucide-react-native/icons/x';
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from '../../components/controls/IconButton';
+import Label from '../../components/Label';
+import { COLOR, RADIUS, SPACE } from '../../constants/theme';
+
+export default function Notice({ notice, onDismiss }) {
+  const isProblem = notice.kind === 'problem';
+  return (
+    <View
+      testID="notice"
+      role={isProblem ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.card, isProblem && styles.problem]}
+    >
+      <View style={styles.words}>
+        <Label kind="label">{notice.text}</Label>
+        {notice.detail ? <Label kind="note">{notice.detail}</Label> : null}
+      </View>
+      {isProblem && (
+        <IconButton icon={X} label="Dismiss" testID="dismiss-notice" onPress={onDismiss} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: SPACE.xs,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: COLOR.glow,
+    backgroundColor: COLOR.stageTop,
+    pointerEvents: 'box-none',
+  },
+  problem: { borderColor: COLOR.danger },
+  words: {
+    flexShrink: 1,
+    maxWidth: 420,
+    paddingHorizontal: 12,
+    paddingVertical: SPACE.sm,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { SPACE, TOUCH_SIZE } from '../../constants/theme';
+import Grid from './Grid';
+import Messages from './Messages';
+import OctaveShift from './OctaveShift';
+import { PAD_GAP, TOP_GAP } from './padMetrics';
+import WhammyStrip from './WhammyStrip';
+
+function PlayArea() {
+  return (
+    <GestureHandlerRootView style={styles.area}>
+      <View style={styles.edge}>
+        <OctaveShift />
+        <WhammyStrip />
+      </View>
+      <View style={styles.surface}>
+        <Grid />
+        <Messages />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+export default memo(PlayArea);
+
+const styles = StyleSheet.create({
+  area: { flex: 1, flexDirection: 'row', gap: SPACE.xs, marginRight: -PAD_GAP / 2 },
+  edge: {
+    width: TOUCH_SIZE,
+    gap: PAD_GAP,
+    paddingTop: TOP_GAP + PAD_GAP / 2,
+    paddingBottom: PAD_GAP / 2,
+  },
+  surface: { flex: 1 },
+});

@@ -1,0 +1,58 @@
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import Button from '../../components/controls/Button';
+import { useScreenSize } from '../../components/hooks/useScreenSize';
+import { useInstrument } from '../../contexts';
+import HoldButton from './HoldButton';
+import MidiButton from './MidiButton';
+import PresetPill from './PresetPill';
+import RecordButton from './RecordButton';
+
+const WIDTH_FOR_ALL_WORDS = 780;
+
+export default function TopBar({ panel, onToggle, onOpenMidi }) {
+  const { width, portrait } = useScreenSize();
+  const instrument = useInstrument();
+  const opens = (name, open = panel === name) => ({
+    testID: `open-${name}`,
+    tone: open ? 'active' : 'plain',
+    'aria-expanded': open,
+    onPress: () => onToggle(name),
+  });
+  const pill = <PresetPill open={panel === 'presets'} onPress={() => onToggle('presets')} />;
+  const twoRows = portrait && width < 640;
+
+  return (
+    <GestureHandlerRootView style={styles.bar}>
+      {twoRows && <View style={styles.row}>{pill}</View>}
+      <View style={styles.row}>
+        <Button title="Menu" {...opens('menu')} />
+        <Button
+          label="Performance"
+          {...(width < WIDTH_FOR_ALL_WORDS
+            ? { icon: SlidersHorizontal }
+            : { title: 'Performance' })}
+          {...opens('performance', panel === 'performance' || panel === 'editor')}
+        />
+        <HoldButton />
+        {!twoRows && <View style={styles.middle}>{pill}</View>}
+        <RecordButton timed={!twoRows} />
+        <MidiButton onPress={onOpenMidi} />
+        <Button
+          title="Panic"
+          label="Panic: stop all sound"
+          testID="panic"
+          onPress={() => instrument.handle({ type: 'panic' })}
+        />
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexGrow: 0 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 4 },
+  middle: { flex: 1, flexDirection: 'row', justifyContent: 'center', paddingHorizontal: 2 },
+});

@@ -1,0 +1,107 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { stepProps, valueProps } from '../../components/controls/assist';
+import { useMeasuredSize } from '../../components/hooks/useMeasuredSize';
+import { useStableCallback } from '../../components/hooks/useStableCallback';
+import Label from '../../components/Label';
+import { COLOR, RADIUS, SPACE } from '../../constants/theme';
+import { useAudio, useDevice, useInstrument, useParam, useStoreValue } from '../../contexts';
+import { clamp } from '../../utils/numbers';
+import { followTouches } from './followTouches';
+
+const FILL = [COLOR.panelTop, COLOR.darkPad, COLOR.panelTop];
+const THUMB_HEIGHT = 10;
+
+/** The first finger on the strip works it until it lifts. */
+function firstFinger(report) {
+  let owner = null;
+  return {
+    down(id, x, y) {
+      owner ??= id;
+      if (id === owner) report('whammyDown', y);
+    },
+    move: (id, x, y) => id === owner && report('whammyMove', y),
+    up(id) {
+      if (id !== owner) return;
+      owner = null;
+      report('whammyUp');
+    },
+  };
+}
+
+export default function WhammyStrip() {
+  const instrument = useInstrument();
+  const { wake } = useAudio();
+  const { systemGestures } = useDevice();
+  const range = useParam('whammyRangeSemis');
+  const amount = useStoreValue(instrument, (state) => state.whammy);
+  const strip = useRef(null);
+  const [{ height }, measure] = useMeasuredSize();
+
+  const report = useStableCallback((type, y) =>
+    instrument.handle(y === undefined ? { type } : { type, position: 1 - y / height })
+  );
+  const gesture = useMemo(() => followTouches(firstFinger(report), { wake }), [report, wake]);
+
+  function onLayout(event) {
+    measure(event);
+    strip.current?.measureInWindow((x, y, width, length) =>
+      systemGestures.excludeFromBack({ x, y, width, height: length })
+    );
+  }
+
+  // Keys and screen readers hold the strip a semitone at a time, and let go at the centre.
+  function step(direction) {
+    const semitones = clamp(Math.round(amount * range) + direction, -range, range);
+    report('whammyDown', height / 2);
+    report('whammyMove', (height / 2) * (1 - semitones / range));
+    if (semitones === 0) report('whammyUp');
+  }
+
+  const semitones = Number((amount * range).toFixed(2));
+  const lift = (amount * (height - 3 * THUMB_HEIGHT)) / 2;
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        ref={strip}
+        testID="whammy"
+        aria-label="Whammy"
+        aria-orientation="vertical"
+        onLayout={onLayout}
+        style={styles.strip}
+        {...valueProps({ min: -range, max: range, now: semitones, text: `${semitones} semitones` })}
+        {...stepProps(step)}
+      >
+        <LinearGradient colors={FILL} style={styles.face}>
+          <Label kind="note">+{range}</Label>
+          <View style={[styles.thumb, { transform: [{ translateY: -lift }] }]} />
+          <Label kind="note">−{range}</Label>
+        </LinearGradient>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flex: 1, pointerEvents: 'box-only' },
+  face: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    borderColor: COLOR.padEdge,
+  },
+  thumb: {
+    zIndex: 1,
+    width: 32,
+    height: THUMB_HEIGHT,
+    borderRadius: THUMB_HEIGHT / 2,
+    backgroundColor: COLOR.teal,
+    boxShadow: `0 0 10px ${COLOR.teal}`,
+  },
+});

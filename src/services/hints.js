@@ -1,0 +1,62 @@
+import { createStore } from '../utils/store';
+
+const HINTS = [
+  { id: 'bend', text: 'Hold a pad and slide sideways to bend it' },
+  { id: 'height', text: 'Move up and down inside a pad to change its tone' },
+  { id: 'whammy', text: 'Drag the strip on the left to bend every note' },
+];
+
+const BEND_PADS = 0.5;
+const HEIGHT_TRAVEL = 0.35;
+const NOTES_PER_HINT = 12;
+
+/**
+ * The first-run hints, one at a time. A hint leaves when the player does what it says, or plays a
+ * dozen notes without doing so, and never comes back.
+ */
+export function createHints({ instrument, preferences }) {
+  const { getState, setState, subscribe } = createStore({ hint: null });
+  const landings = new WeakMap();
+  let notes = 0;
+
+  function showNext() {
+    const { hintsSeen } = preferences.getState();
+    const index = HINTS.findIndex(({ id }) => !hintsSeen.includes(id));
+    if (HINTS[index]?.id === getState().hint?.id) return;
+    notes = 0;
+    setState({
+      hint: index < 0 ? null : { ...HINTS[index], number: index + 1, count: HINTS.length },
+    });
+  }
+
+  function learn(id) {
+    if (getState().hint?.id !== id) return;
+    preferences.update({ hintsSeen: [...preferences.getState().hintsSeen, id] });
+  }
+
+  const listener = {
+    start(voice) {
+      landings.set(voice, { x: voice.x, height: voice.height });
+      if (++notes > NOTES_PER_HINT) learn(getState().hint.id);
+    },
+    change(voice) {
+      const landing = landings.get(voice) ?? voice;
+      if (Math.abs(voice.height - landing.height) > HEIGHT_TRAVEL) learn('height');
+      if (Math.abs(voice.x - landing.x) > BEND_PADS) learn('bend');
+    },
+  };
+
+  /** Call once the preferences have loaded. */
+  function begin() {
+    showNext();
+    if (!getState().hint) return;
+    const stops = [
+      instrument.listen(listener),
+      instrument.subscribe(({ whammy }) => whammy !== 0 && learn('whammy')),
+      preferences.subscribe(showNext),
+      subscribe(({ hint }) => hint || stops.forEach((stop) => stop())),
+    ];
+  }
+
+  return { getState, subscribe, begin };
+}
