@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { WIRE_FIELDS } from '../../../src/constants/midiConfig';
 import { PARAMETERS } from '../../../src/constants/parameters';
 import { clamp } from '../../../src/utils/numbers';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DEFAULT_MIDI_CONFIG, MIDI_PROFILES } from '../../../src/constants/midiConfig';
 import { profileOf, readMidiConfig } from '../../../src/services/midi/config';
 import { createFakeMidiPort } from '../../fakes/midiPort';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { connectMonitor, notesIn } from './monitor';
 
 const NO_HEIGHT = { heightSends: 'none' };
