@@ -9,8 +9,8 @@ import { peek, unpack } from './zip/unpack';
 
 // A choice is `{ path, read }`, where `read()` resolves to the cycle's samples.
 
-// Enough for a plain header, then for the notes that editors put before the sound, then for any.
-const PEEK_BYTES = [128, 8192, MAX_ZIP_ENTRY_BYTES];
+// Enough for a plain header, then for the notes that editors put before the sound.
+const PEEK_BYTES = [128, 1024, 16384];
 
 // Only decoding shows that a wave is silent. Past this many, that waits until the wave is chosen.
 const DECODED_AT_ONCE = 4;
@@ -20,11 +20,14 @@ export function choicesInWav(path, bytes) {
   return [{ path, read: async () => samples }];
 }
 
-/** False for an entry that is no WAV file. One that is not a single cycle is refused. */
-async function holdsCycle(source, entry, pace) {
+/** False for an entry that is no WAV file. One whose header rules a cycle out is refused. */
+async function mayHoldCycle(source, entry, pace) {
   for (const length of PEEK_BYTES) {
     const head = await peek(source, entry, length, pace);
     if (!isWav(head)) return false;
+    if (entry.size > MAX_ZIP_ENTRY_BYTES) {
+      throw unsupported(pastLimit('Unpacked, it', entry.size, 'an entry', MAX_ZIP_ENTRY_BYTES));
+    }
     if (readLayout(head, entry.size)) break;
   }
   return true;
@@ -48,10 +51,7 @@ export async function choicesInZip(source, { count, entries }, pace) {
   let cycles = 0;
 
   async function offer(entry) {
-    if (entry.size > MAX_ZIP_ENTRY_BYTES) {
-      throw unsupported(pastLimit('Unpacked, it', entry.size, 'an entry', MAX_ZIP_ENTRY_BYTES));
-    }
-    if (!entry.size || !(await holdsCycle(source, entry, pace))) return;
+    if (!entry.size || !(await mayHoldCycle(source, entry, pace))) return;
     let reading;
     const read = () => (reading ??= unpack(source, entry, pace).then(readCycle));
     if (++cycles <= DECODED_AT_ONCE) await read();

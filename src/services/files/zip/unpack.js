@@ -13,8 +13,17 @@ export const SLICE_BYTES = 64 * 1024;
 // A byte can inflate to 1,032, so small steps bound the work done past a false size.
 const INFLATE_STEP_BYTES = 256;
 
-// Deflate spends at most 15 bits on a byte, after a table of codes.
-const mostPackedBytes = (bytes) => 2 * bytes + 1024;
+// Deflate spends at most 15 bits on a byte. It keeps noise in raw blocks of up to 64 KB, and
+// fflate gives nothing of such a block until it has all of it.
+const mostPackedBytes = (bytes) => 2 * bytes + 65 * 1024;
+
+const RAW_BLOCK_HEADER_BYTES = 5;
+const BLOCK_TYPE_BITS = 0b110;
+
+const firstStepBytes = (packed) =>
+  packed[0] & BLOCK_TYPE_BITS
+    ? INFLATE_STEP_BYTES
+    : RAW_BLOCK_HEADER_BYTES + numbersIn(packed).u16(1);
 
 async function readPacked(source, entry, length) {
   if (entry.encrypted) throw unsupported('It is protected by a password');
@@ -35,9 +44,10 @@ async function inflate(packed, length, pace) {
     bytes.set(wanted, filled);
     filled += wanted.length;
   });
-  for (let start = 0; start < packed.length && filled < length; start += INFLATE_STEP_BYTES) {
+  for (let start = 0, end; start < packed.length && filled < length; start = end) {
+    end = start ? start + INFLATE_STEP_BYTES : firstStepBytes(packed);
     try {
-      stream.push(packed.subarray(start, start + INFLATE_STEP_BYTES));
+      stream.push(packed.subarray(start, end));
     } catch {
       throw damagedZip();
     }
