@@ -2,7 +2,9 @@ import { WAVE_FRAMES } from '../../src/constants/limits';
 import { createLibrary } from '../../src/services/library';
 import { createNotices } from '../../src/services/notices';
 import { createRecords } from '../../src/services/storage/records';
+import { readParams } from '../../src/utils/params';
 import { createSteppedClock } from '../../src/utils/steppedClock';
+import { waveToText } from '../../src/utils/waveText';
 import { createFakeKeyValue } from '../fakes/keyValue';
 
 export const TEST_FACTORY = [
@@ -73,3 +75,26 @@ export const testWave = (cycles) =>
   Float32Array.from({ length: WAVE_FRAMES }, (_, frame) =>
     Math.sin((2 * Math.PI * cycles * frame) / WAVE_FRAMES)
   );
+
+const NAME_WORDS = ['Warm', 'Lead', 'Glass', 'Bass', 'Étude', 'Drone', 'Pad', 'Reed', 'Organ'];
+
+/** A library to restore: one preset for each of `sounds`, which take the waves in turn. */
+export function testSnapshot(sounds, waveCount = 0) {
+  const idOf = (kind, index) => `${kind}-${index}`.padStart(24, '0');
+  const dateOf = (index) => new Date(Date.UTC(2026, 0, 1, (index * 7919) % 8009)).toISOString();
+  const waves = Array.from({ length: waveCount }, (_, index) => ({
+    id: idOf('wave', index),
+    name: `Wave ${index}`,
+    sourceFileName: `wave-${index}.wav`,
+    importedAt: dateOf(index),
+    samples: waveToText(testWave(index + 1)),
+  }));
+  const presets = sounds.map((params, index) => ({
+    id: idOf('preset', index),
+    name: `${NAME_WORDS[index % 9]} ${NAME_WORDS[index % 7]} ${index}`,
+    createdAt: dateOf(index),
+    updatedAt: dateOf(index),
+    params: readParams({ ...params, customWaveId: waves[index % waveCount]?.id }).params,
+  }));
+  return { presets, waves, stars: [], performance: [] };
+}

@@ -22,7 +22,8 @@ export function createPatch({ appState, preferences, waves, notices }) {
 
   function commit(part) {
     if (part.dirty === false) cleanParams = part.params ?? getState().params;
-    appState.update({ sound: pick({ ...getState(), ...part }, SOUND_KEYS) });
+    const sound = pick({ ...getState(), ...part }, SOUND_KEYS);
+    if (!matches(sound, appState.getState().sound ?? {})) appState.update({ sound });
     setState(part);
   }
 

@@ -1,20 +1,25 @@
+import { fitName } from '../../utils/names';
 import { modulo } from '../../utils/numbers';
 import { isObject } from '../../utils/objects';
 import { readParams } from '../../utils/params';
 import { refusal } from '../../utils/refusal';
 import { createStore } from '../../utils/store';
+import { withLazyParams } from './lazyParams';
 import { createShelf, readTimestamp, timestamp } from './shelf';
 import { createStars } from './stars';
 
 const readPreset = ({ name, createdAt, updatedAt, params }, id) =>
-  isObject(params) && {
-    id,
-    name,
-    isFactory: false,
-    createdAt: readTimestamp(createdAt),
-    updatedAt: readTimestamp(updatedAt),
-    params: readParams(params).params,
-  };
+  isObject(params) &&
+  withLazyParams(
+    {
+      id,
+      name,
+      isFactory: false,
+      createdAt: readTimestamp(createdAt),
+      updatedAt: readTimestamp(updatedAt),
+    },
+    params
+  );
 
 export const createPresetShelf = ({ records, newId }) =>
   createShelf({ records, newId, noun: 'preset', dateKey: 'createdAt', read: readPreset });
@@ -25,8 +30,10 @@ export function createPresets({ records, presetShelf, appState, patch, haptics }
     factory: [],
     user: [],
     stars: [],
+    damagedIds: [],
     lastUnsaved: null,
     loaded: false,
+    addCount: 0,
   });
 
   const get = (id) => presetShelf.get(id) ?? getState().factory.find((preset) => preset.id === id);
@@ -38,7 +45,8 @@ export function createPresets({ records, presetShelf, appState, patch, haptics }
   }
 
   function publish(part) {
-    setState({ user: presetShelf.getState().items, stars: stars.shown(), ...part });
+    const { items: user, damagedIds } = presetShelf.getState();
+    setState({ user, damagedIds, stars: stars.shown(), ...part });
     if (getState().loaded) followPreset();
   }
 
@@ -55,12 +63,14 @@ export function createPresets({ records, presetShelf, appState, patch, haptics }
     haptics.tap();
   }
 
-  function add({ name, params }) {
+  async function add({ name, params }) {
     const now = timestamp();
     const fields = { name, isFactory: false, createdAt: now, updatedAt: now };
-    return presetShelf.inTurn(() =>
+    const preset = await presetShelf.inTurn(() =>
       presetShelf.insert({ ...fields, params: readParams(params).params })
     );
+    setState({ addCount: getState().addCount + 1 });
+    return preset;
   }
 
   function refuseFactory(id) {
@@ -112,6 +122,13 @@ export function createPresets({ records, presetShelf, appState, patch, haptics }
       const ids = starred.length ? starred : [...user, ...factory].map(({ id }) => id);
       const at = ids.indexOf(patch.getState().presetId);
       load(ids[modulo(at < 0 ? Math.min(direction, 0) : at + direction, ids.length)]);
+    },
+
+    /** A free name for the live sound. */
+    suggestName() {
+      const source = get(patch.getState().presetId);
+      const name = source?.isFactory === false ? source.name : `My ${source?.name ?? 'sound'}`;
+      return presetShelf.namer()(fitName(name));
     },
 
     saveAsNew: (name) => saveLive((params) => add({ name, params })),

@@ -17,14 +17,20 @@ export const createWaveShelf = ({ records, newId }) =>
 /** The player's imported waves. */
 export function createWaves({ waveShelf }) {
   const withText = (text) => waveShelf.getState().items.find(({ samples }) => samples === text);
+  const decoded = new WeakMap();
+
+  /** The same array each time, so its tables are built once. Null if the wave is gone or damaged. */
+  function samplesOf(id) {
+    const wave = waveShelf.get(id);
+    if (wave && !decoded.has(wave)) decoded.set(wave, waveFromText(wave.samples));
+    return decoded.get(wave) ?? null;
+  }
 
   return {
     getState: waveShelf.getState,
     subscribe: waveShelf.subscribe,
     find: (samples) => withText(waveToText(samples)),
-
-    /** Null for a wave that is gone or damaged. */
-    samplesOf: (id) => waveFromText(waveShelf.get(id)?.samples),
+    samplesOf,
 
     /** Samples that the library already holds give the wave that holds them. */
     add: ({ name, samples, sourceFileName = '' }) =>

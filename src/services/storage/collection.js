@@ -10,35 +10,40 @@ const BATCH_SIZE = 100;
  * `read(data, id)` gives an item, or nothing for data that it cannot use.
  */
 export function createCollection({ records, noun, read, order }) {
-  const { getState, setState, subscribe } = createStore({ items: [] });
+  const { getState, setState, subscribe } = createStore({ items: [], damagedIds: [] });
   const folder = `${noun}/`;
   const byId = new Map();
+  const faults = new Map();
   let lastTurn = Promise.resolve();
   let loading;
 
   const idOf = (key) => key.slice(folder.length);
   const readData = (data, key) => read(data, idOf(key));
-  const publish = () => setState({ items: [...byId.values()].sort(order) });
+  const idsWith = (fault) => [...faults.keys()].filter((id) => faults.get(id) === fault);
+  const publish = () =>
+    setState({ items: [...byId.values()].sort(order), damagedIds: idsWith('damaged') });
   const count = (number) => (number === 1 ? `a ${noun}` : `${number} ${noun}s`);
 
-  /** Makes the items under `keys` match what is stored, and gives the faults met. */
+  function note(id, { value, fault }) {
+    if (value) byId.set(id, value);
+    else if (fault !== 'unavailable') byId.delete(id);
+    if (fault) faults.set(id, fault);
+    else faults.delete(id);
+  }
+
+  /** Makes the items under `keys` match what is stored. */
   async function takeIn(keys) {
-    const faults = [];
     for (const batch of inBatches(keys, BATCH_SIZE)) {
-      (await records.readMany(batch, readData)).forEach(({ value, fault }, index) => {
-        if (value) byId.set(value.id, value);
-        else if (fault) faults.push(fault);
-        else byId.delete(idOf(batch[index]));
-      });
+      const results = await records.readMany(batch, readData);
+      results.forEach((result, index) => note(idOf(batch[index]), result));
     }
     publish();
-    return faults;
   }
 
   async function readAll() {
-    const faults = await takeIn(await records.keysIn(folder));
-    for (const fault of new Set(faults)) {
-      const label = count(faults.filter((other) => other === fault).length);
+    await takeIn(await records.keysIn(folder));
+    for (const fault of new Set(faults.values())) {
+      const label = count(idsWith(fault).length);
       records.reportFault(label, fault, 'It was left untouched, and the others loaded.');
     }
   }
@@ -72,10 +77,13 @@ export function createCollection({ records, noun, read, order }) {
 
     /** The item as it is stored now, for a change to build on. Another tab may have been first. */
     async current(id) {
-      const [fault] = await takeIn([folder + id]);
-      if (fault) throw records.faultRefusal(`the ${noun}`, fault, 'It was left untouched.');
-      if (!byId.has(id)) throw refusal(`This ${noun} has been deleted`);
-      return byId.get(id);
+      const { value, fault } = await records.read(folder + id, readData);
+      if (value) return value;
+      note(id, { fault });
+      publish();
+      throw fault
+        ? records.faultRefusal(`the ${noun}`, fault, 'It was left untouched.')
+        : refusal(`This ${noun} has been deleted`);
     },
 
     /** An item appears only once it is stored. */
@@ -98,7 +106,7 @@ export function createCollection({ records, noun, read, order }) {
     remove: (id) =>
       inTurn(async () => {
         await records.remove(folder + id, `the ${noun}`);
-        byId.delete(id);
+        note(id, {});
         publish();
       }),
   };

@@ -1,0 +1,57 @@
+import { PARAMETERS } from '../../constants/parameters';
+import { searchPresets } from '../../services/library/search';
+
+const HEIGHTS = { heading: 28, message: 44, remark: 22, lastUnsaved: 48, user: 48, factory: 60 };
+
+export const heightOf = (row) => HEIGHTS[row.kind];
+
+export const keyOf = (row) => row.preset?.id ?? row.text ?? row.kind;
+
+const choiceLabel = (params, key) =>
+  PARAMETERS[key].options.find(({ value }) => value === params[key]).label;
+
+/** Stands in for the hint that a player's own preset lacks. */
+export const summaryOf = (params) =>
+  [
+    choiceLabel(params, 'wave'),
+    choiceLabel(params, 'polyMode'),
+    `${params.temperament} steps`,
+  ].join(' · ');
+
+const NOTHING_SAVED = {
+  kind: 'message',
+  text: 'No saved presets yet',
+  note: 'Shape a sound in the menu, then tap Save.',
+};
+
+const NOTHING_FOUND = {
+  kind: 'message',
+  text: 'No presets match',
+  note: 'Try part of a name, a category or a hint.',
+};
+
+const section = (text, kind, presets) => [
+  { kind: 'heading', text, count: presets.length },
+  ...presets.map((preset, index) => ({ kind, preset, index })),
+];
+
+/** The browser's rows: the player's own presets first, then the factory's. */
+export function listRows({ user, factory, lastUnsaved, loaded, query, keepLayout, keepTuning }) {
+  if (!loaded) return [{ kind: 'message', text: 'Loading presets…' }];
+  const sections = [
+    section('My presets', 'user', searchPresets(user, query)),
+    section('Factory presets', 'factory', searchPresets(factory, query)),
+  ];
+  if (query.trim()) {
+    const found = sections.filter((rows) => rows.length > 1).flat();
+    return found.length ? found : [NOTHING_FOUND];
+  }
+  const kept = [keepLayout && 'layout', keepTuning && 'tuning'].filter(Boolean).join(' and ');
+  return [
+    kept && { kind: 'remark', text: `Presets load with your ${kept}` },
+    lastUnsaved && { kind: 'lastUnsaved', sound: lastUnsaved },
+    ...sections[0],
+    !user.length && NOTHING_SAVED,
+    ...sections[1],
+  ].filter(Boolean);
+}
