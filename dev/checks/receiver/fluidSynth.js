@@ -63,11 +63,11 @@ export function calibrate() {
   const track = [
     ...rangeOf24,
     event('noteOn', { noteNumber: 69, velocity: 100 }),
-    event('pitchBend', { deltaTime: 2, value: -8192 }),
-    event('noteOff', { deltaTime: 2, noteNumber: 69, velocity: 64 }),
+    event('pitchBend', { deltaTime: 960, value: -8192 }),
+    event('noteOff', { deltaTime: 960, noteNumber: 69, velocity: 64 }),
     event('endOfTrack'),
   ];
-  const header = { format: 0, ticksPerBeat: 1 };
+  const header = { format: 0, ticksPerBeat: 480 };
   const [a4Cents, bentCents] = hearPitches({ header, tracks: [track] }, [1, 2]);
   return { a4Cents, bendShortfall: 1 - (a4Cents - bentCents) / 2400 };
 }
