@@ -3,36 +3,56 @@ import { waveFromText } from '../../utils/waveText';
 
 const itemsOf = (shelf) => shelf.getState().items;
 
-/** What tells a preset that is already here, even if an earlier restore renamed it. */
-function marksOf({ id, name, createdAt, params }) {
+/** What tells a preset that is already here, even if an earlier restore renamed it. Surest first. */
+function presetMarks({ id, name, createdAt, params }) {
   const sound = Object.values(params).join();
-  return [`id ${id}`, `name ${nameKey(name)}`, `made ${createdAt}`].map((it) => `${it}\n${sound}`);
+  return [id, nameKey(name), createdAt].map((mark) => `${mark}\n${sound}`);
+}
+
+const waveMarks = ({ samples }) => [samples];
+
+/** Maps incoming ids to the ids of items here that share a mark. No item stands in for two. */
+function pairUp(incoming, present, marksOf) {
+  const pairs = new Map();
+  const taken = new Set();
+  const marked = (items) => items.map((item) => ({ id: item.id, marks: marksOf(item) }));
+  if (!present.length) return pairs;
+  const [wanted, here] = [marked(incoming), marked(present)];
+  here[0].marks.forEach((_, rank) => {
+    const free = new Map();
+    for (const { id, marks } of here.filter((item) => !taken.has(item.id))) {
+      if (!free.has(marks[rank])) free.set(marks[rank], []);
+      free.get(marks[rank]).push(id);
+    }
+    for (const { id, marks } of wanted.filter((item) => !pairs.has(item.id))) {
+      const match = free.get(marks[rank])?.pop();
+      if (!match) continue;
+      pairs.set(id, match);
+      taken.add(match);
+    }
+  });
+  return pairs;
 }
 
 /** The whole library as plain data, and the merge that brings such data back. */
 export function createBackup({ presetShelf, waveShelf, presets, performanceList, newId, loadAll }) {
   /**
-   * Adds the incoming items that share no mark with an item on the shelf. Each keeps its id and
-   * name where those are free. Gives how many were added, and the id here of every incoming id.
+   * Adds the incoming items that the shelf lacks. Each keeps its id and name where those are free.
+   * Gives how many were added, and the id here of every incoming id.
    */
-  const merge = (shelf, incoming, marks, reservedIds = []) =>
+  const merge = (shelf, incoming, marksOf, reservedIds = []) =>
     shelf.inTurn(async () => {
       const usedIds = new Set([...(await shelf.storedIds()), ...reservedIds]);
-      const present = new Map(
-        itemsOf(shelf).flatMap((item) => marks(item).map((mark) => [mark, item.id]))
-      );
+      const ids = pairUp(incoming, itemsOf(shelf), marksOf);
       const claimName = shelf.namer();
-      const ids = new Map();
-      const added = [];
-      for (const item of incoming) {
-        let id = present.get(marks(item).find((mark) => present.has(mark)));
-        if (!id) {
-          id = usedIds.has(item.id) ? newId() : item.id;
+      const added = incoming
+        .filter((item) => !ids.has(item.id))
+        .map((item) => {
+          const id = usedIds.has(item.id) ? newId() : item.id;
           usedIds.add(id);
-          added.push({ ...item, id, name: claimName(item.name) });
-        }
-        ids.set(item.id, id);
-      }
+          ids.set(item.id, id);
+          return { ...item, id, name: claimName(item.name) };
+        });
       await shelf.put(added);
       return { count: added.length, idOf: (id) => ids.get(id) ?? id };
     });
@@ -51,14 +71,14 @@ export function createBackup({ presetShelf, waveShelf, presets, performanceList,
     /** Only ever adds. Waves go first, so that no preset is stored without its wave. */
     async restore(snapshot) {
       await loadAll();
-      const waves = await merge(waveShelf, snapshot.waves, ({ samples }) => [samples]);
+      const waves = await merge(waveShelf, snapshot.waves, waveMarks);
       const relinked = snapshot.presets.map((preset) => ({
         ...preset,
         isFactory: false,
         params: { ...preset.params, customWaveId: waves.idOf(preset.params.customWaveId) },
       }));
       const factoryIds = presets.getState().factory.map(({ id }) => id);
-      const merged = await merge(presetShelf, relinked, marksOf, factoryIds);
+      const merged = await merge(presetShelf, relinked, presetMarks, factoryIds);
       presets.addStars(snapshot.stars.map(merged.idOf));
       performanceList.append(snapshot.performance);
       return { presets: merged.count, waves: waves.count };

@@ -1,0 +1,237 @@
+import * as fc from 'fast-check';
+
+import { createFakeKeyValue } from '../../fakes/keyValue';
+import { anyParams } from '../../support/anyParams';
+import { createTestLibrary, openLibrary, testSnapshot, testWave } from '../../support/library';
+
+const names = ({ presets }) =>
+  presets
+    .getState()
+    .user.map(({ name }) => name)
+    .sort();
+
+/** One record of every kind. */
+async function stocked() {
+  const library = await openLibrary();
+  await library.waves.add({ name: 'Reed', samples: testWave(1) });
+  const first = await library.presets.saveAsNew('First');
+  await library.presets.saveAsNew('Second');
+  library.presets.toggleStar(first.id);
+  library.performanceList.toggle('gain');
+  library.preferences.update({ keepTuning: true });
+  await library.records.flush();
+  return { ...library, first, firstKey: `quartal/preset/${first.id}`, data: library.keyValue.data };
+}
+
+describe('writing', () => {
+  test('waits until a dragged slider rests', async () => {
+    const { patch, clock, keyValue } = await (await stocked()).restart();
+    for (let move = 0; move < 300; move++) {
+      patch.edit({ filterCutoffHz: 100 + move });
+      clock.advance(16);
+    }
+    expect(keyValue.writes).toEqual([]);
+    clock.advance(1000);
+    expect(keyValue.writes).toEqual(['quartal/app-state']);
+  });
+
+  test('has landed when flush returns, as a closing page needs', async () => {
+    const { patch, records, data } = await stocked();
+    patch.edit({ filterCutoffHz: 1234 });
+    records.flush();
+    expect(data.get('quartal/app-state')).toContain('1234');
+  });
+
+  test('does not happen for a launch alone', async () => {
+    const { records, keyValue } = await (await stocked()).restart();
+    await records.flush();
+    expect(keyValue.writes).toEqual([]);
+  });
+
+  test('a setting that has not been read yet keeps its other values', async () => {
+    const early = createTestLibrary({ keyValue: (await stocked()).keyValue });
+    early.preferences.update({ keepLayout: true });
+    const { preferences } = await early.restart();
+    expect(preferences.getState()).toMatchObject({ keepLayout: true, keepTuning: true });
+  });
+});
+
+describe.each([
+  ['cut short', (text) => text.slice(0, -9), 'damaged'],
+  ['empty', () => '', 'damaged'],
+  ['null', () => 'null', 'damaged'],
+  ['without a version', (text) => text.replace('"version":1,', ''), 'damaged'],
+  ['holding a list', () => '{"version":1,"data":[]}', 'damaged'],
+  ['from a newer version', (text) => text.replace('"version":1', '"version":2'), 'newer version'],
+])('a record that is %s', (_, harm, cause) => {
+  test('is reported and never overwritten, whichever it is, and the rest loads', async () => {
+    const { data: intact } = await stocked();
+    expect(intact.size).toBe(7);
+    for (const [key, text] of intact) {
+      const data = new Map(intact).set(key, harm(text));
+      const library = await openLibrary({ keyValue: createFakeKeyValue({ data }) });
+      expect(library.told()).toEqual([expect.stringContaining(cause)]);
+      expect(names(library)).toHaveLength(key.includes('/preset/') ? 1 : 2);
+      expect(library.waves.getState().items).toHaveLength(key.includes('/wave/') ? 0 : 1);
+
+      library.presets.load('organ');
+      library.presets.toggleStar('organ');
+      library.performanceList.toggle('body');
+      library.preferences.update({ keepLayout: true });
+      await library.restore(
+        await (await openLibrary({ keyValue: createFakeKeyValue({ data: intact }) })).snapshot()
+      );
+      const next = await library.restart();
+      expect(data.get(key)).toBe(harm(text));
+      expect(names(next)).toEqual(['First', 'Second']);
+      expect(next.patch.getState().name).toBe('Chapel');
+      expect(next.presets.getState().stars).toContain('organ');
+      expect(next.performanceList.getState().items).toHaveLength(2);
+      expect(next.preferences.getState().keepLayout).toBe(true);
+    }
+  });
+});
+
+test('any JSON in any part of any record leaves an instrument that works', async () => {
+  const { data: intact } = await stocked();
+  const property = fc.asyncProperty(
+    fc.constantFrom(...intact.keys()),
+    fc.array(fc.nat(), { minLength: 1, maxLength: 3 }),
+    fc.jsonValue(),
+    async (key, path, junk) => {
+      const record = JSON.parse(intact.get(key));
+      const spoil = (value, [at, ...deeper]) => {
+        if (at === undefined || typeof value !== 'object' || value === null) return junk;
+        const keys = Object.keys(value);
+        const part = keys[at % keys.length];
+        return Object.assign(value, { [part]: spoil(value[part], deeper) });
+      };
+      spoil(record.data, path);
+      const data = new Map(intact).set(key, JSON.stringify(record));
+      const library = await openLibrary({ keyValue: createFakeKeyValue({ data }) });
+      library.preferences.update({ keepLayout: true });
+      library.presets.getState().user.forEach(({ id }) => library.presets.load(id));
+      library.presets.step(1);
+      await library.presets.saveAsNew('Third');
+      expect((await library.snapshot()).presets.length).toBeGreaterThanOrEqual(2);
+    }
+  );
+  await fc.assert(property, { seed: 6, numRuns: 300 });
+});
+
+test('a damaged preset is deleted only when the player asks, and is then reported no more', async () => {
+  const { data, first, firstKey, restart } = await stocked();
+  data.set(firstKey, '{');
+  const library = await restart();
+  expect(library.presets.getState().damagedIds).toEqual([first.id]);
+  await library.presets.remove(first.id);
+  expect(library.presets.getState().damagedIds).toEqual([]);
+  expect((await library.restart()).told()).toEqual([]);
+});
+
+describe('storage that fails to read', () => {
+  test('one row of a batch still gives the other rows, and keeps its star', async () => {
+    const { data, first, firstKey } = await stocked();
+    const library = await openLibrary({
+      keyValue: createFakeKeyValue({ data, badKeys: [firstKey] }),
+    });
+    expect(names(library)).toEqual(['Second']);
+    expect(library.told()).toEqual([expect.stringContaining('Could not read a preset')]);
+    ['lead', 'organ'].forEach(library.presets.toggleStar);
+    library.presets.moveStar(1, 0);
+    expect((await library.restart()).presets.getState().stars).toEqual(['organ', 'lead', first.id]);
+  });
+
+  test('anything gives the defaults, and overwrites nothing', async () => {
+    const { data } = await stocked();
+    const before = new Map(data);
+    const keyValue = createFakeKeyValue({ data, badKeys: [...data.keys()] });
+    keyValue.keys = () => Promise.reject(new Error('Access is denied'));
+    const library = await openLibrary({ keyValue });
+    expect(library.patch.getState().name).toBe('Lead');
+    library.performanceList.toggle('body');
+    library.presets.toggleStar('lead');
+    await library.records.flush();
+    expect(data).toEqual(before);
+    expect(library.told()).toContainEqual(expect.stringContaining('Could not read your presets'));
+  });
+});
+
+describe('a full store', () => {
+  test('refuses a save in words, keeps the edits, and takes it once there is room', async () => {
+    const library = await stocked();
+    const { patch, presets, keyValue } = library;
+    keyValue.capacity = keyValue.size() + 100;
+    patch.edit({ gain: 0.5 });
+    await expect(presets.saveAsNew('Third')).rejects.toMatchObject({
+      message: 'Could not save the preset',
+      detail: expect.stringContaining('Storage is full'),
+    });
+    expect(names(library)).toEqual(['First', 'Second']);
+    expect(patch.getState()).toMatchObject({ name: 'Second', dirty: true });
+    await presets.remove(library.first.id);
+    await presets.saveAsNew('Third');
+    expect(names(await library.restart())).toEqual(['Second', 'Third']);
+  });
+
+  test('reports a setting that did not fit, and writes it at the next chance', async () => {
+    const library = await stocked();
+    library.keyValue.capacity = library.keyValue.size();
+    library.performanceList.toggle('body');
+    await library.records.flush();
+    expect(library.told()).toEqual([expect.stringMatching(/performance menu.*Storage is full/)]);
+    library.keyValue.capacity = Infinity;
+    expect((await library.restart()).performanceList.getState().items).toHaveLength(2);
+  });
+});
+
+test("2,000 presets and 200 waves fit a browser's five million characters, and all reopen", async () => {
+  const snapshot = testSnapshot(fc.sample(anyParams, { seed: 7, numRuns: 2000 }), 200);
+  snapshot.presets.forEach((preset) => (preset.name = preset.name.padEnd(40, '!')));
+  const library = await openLibrary({ keyValue: createFakeKeyValue() });
+  await library.restore({ ...snapshot, stars: snapshot.presets.map(({ id }) => id) });
+  const { presets, waves, told } = await library.restart();
+
+  expect(library.keyValue.size()).toBeGreaterThan(2 * 1024 * 1024);
+  expect(library.keyValue.size()).toBeLessThan(4.5e6);
+  expect(snapshot.presets.map(({ id }) => JSON.stringify(presets.get(id).params))).toEqual(
+    snapshot.presets.map(({ params }) => JSON.stringify(params))
+  );
+  expect(snapshot.waves.filter(({ id }) => waves.samplesOf(id))).toHaveLength(200);
+  expect(told()).toEqual([]);
+});
+
+describe('two browser tabs', () => {
+  const settle = () => new Promise(setImmediate);
+
+  test("keep each other's presets, stars and controls", async () => {
+    const one = await stocked();
+    const two = await openLibrary({ keyValue: one.keyValue.openTab() });
+    for (const [tab, paramKey] of [
+      [one, 'body'],
+      [two, 'rows'],
+    ]) {
+      tab.presets.toggleStar((await tab.presets.saveAsNew('Pad')).id);
+      tab.performanceList.toggle(paramKey);
+      await tab.records.flush();
+      await settle();
+    }
+    for (const library of [one, two, await one.restart()]) {
+      expect(names(library)).toEqual(['First', 'Pad', 'Pad (2)', 'Second']);
+      expect(library.presets.getState().stars).toHaveLength(3);
+      expect(library.performanceList.getState().items).toHaveLength(3);
+    }
+    expect([one, two].map(({ patch }) => patch.getState().name)).toEqual(['Pad', 'Pad (2)']);
+  });
+
+  test('a tab that missed the news neither undoes an overwrite nor revives a preset', async () => {
+    const one = await stocked();
+    const stale = await one.restart();
+    one.patch.edit({ gain: 0.8 });
+    await one.presets.overwrite(one.first.id);
+    expect((await stale.presets.rename(one.first.id, 'Renamed')).params.gain).toBe(0.8);
+    await one.presets.remove(one.first.id);
+    await expect(stale.presets.rename(one.first.id, 'Again')).rejects.toThrow('has been deleted');
+    expect(names(stale)).toEqual(['Second']);
+  });
+});
