@@ -6,7 +6,7 @@ module.exports = (api) => {
     // Worklets become modules of the bytecode bundle, rather than source for the phone to evaluate.
     bundleMode: isPhoneBundle && !api.env('test'),
     strictGlobal: true,
-    importForwarding: { relativePaths: ['modules/synth'] },
+    importForwarding: { relativePaths: ['modules/synth', 'workers'] },
   };
   return {
     presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],

@@ -12,7 +12,7 @@ config.transformer.babelTransformerPath = require.resolve('./tooling/transformer
 config.cacheStores = ({ FileStore }) => [
   new FileStore({ root: path.join(__dirname, '.cache', 'metro') }),
 ];
-config.resolver.blockList.push(/[\\/]\.cache[\\/]metro[\\/]/);
+config.resolver.blockList.push(/[\\/]\.cache[\\/](metro|export)[\\/]/);
 
 // Cached modules point at worklet files inside node_modules, which a new install deletes.
 config.cacheVersion = String(

@@ -8,6 +8,9 @@ import { compileForHermes } from './compile';
 
 const BINARY = { darwin: 'osx-bin/hermes', win32: 'win64-bin/hermes.exe' };
 
+/** Neither the interpreter nor the phones' compiler is published for Linux on Arm. */
+export const hasHermes = process.platform !== 'linux' || process.arch === 'x64';
+
 // What React Native gives a runtime and the bare interpreter lacks. Its clock counts whole ms.
 const PRELUDE = `
   globalThis.console = { log: print, warn: print, error: print };

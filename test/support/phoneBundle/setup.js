@@ -1,0 +1,5 @@
+import { exportBundles } from './exportBundles';
+
+export default function setUp() {
+  return exportBundles('source');
+}
