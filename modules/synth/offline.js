@@ -1,0 +1,8 @@
+import { createEngine } from './engine';
+import { createKernel } from './kernel';
+
+/** An engine wired straight to a kernel, for renders, exports and tests. It never sheds a voice. */
+export function createOfflineSynth(sampleRate) {
+  const { receive, render } = createKernel(sampleRate);
+  return { engine: createEngine({ send: receive }), render };
+}

@@ -1,0 +1,67 @@
+import { LEVEL_HARMONICS, levelWithin, TABLE_CHANNELS } from '../kernel/protocol';
+import { highestHarmonic } from '../kernel/voices/fm';
+import { mixTable } from './mix';
+
+// Work is counted in samples of a table sent. Building a cycle costs about three times its length.
+const WORK_PER_SLICE = 24000;
+const WORK_PER_BUILT_SAMPLE = 3;
+// The top of the band at the lowest common rate; a fuller level falls back on this one.
+const LIKELY_TOP_HZ = 21000;
+
+/**
+ * Keeps the kernel's tables in step with the patch, a slice of work at a time, since it shares its
+ * thread with the fingers. Until a level is rebuilt, the kernel plays its last table.
+ */
+export function createTableBuilder({ send, defer }) {
+  // In the order of their turns. A level that is already waiting keeps its place when the patch
+  // changes again, so that a moving slider starves none.
+  const staleLevels = new Set();
+  let recipe = {};
+  let work = 0;
+  let isScheduled = false;
+
+  const countBuilt = (cycle) => (work += WORK_PER_BUILT_SAMPLE * cycle.length);
+
+  function build(level) {
+    const { wave, octaveHarmonic, fifthHarmonic } = recipe;
+    const { samples, cycles } = mixTable(
+      (limit) => wave.cycleWithin(limit, countBuilt),
+      LEVEL_HARMONICS[level],
+      octaveHarmonic,
+      fifthHarmonic
+    );
+    work += samples.length;
+    staleLevels.delete(level);
+    send(TABLE_CHANNELS[level], { samples, cycles, startCycles: wave.startCycles });
+  }
+
+  function buildSlice() {
+    isScheduled = false;
+    work = 0;
+    for (const level of staleLevels) if (work < WORK_PER_SLICE) build(level);
+    work = 0;
+    schedule();
+  }
+
+  function schedule() {
+    if (isScheduled || staleLevels.size === 0) return;
+    isScheduled = true;
+    defer(buildSlice);
+  }
+
+  return {
+    /** `next` is `{ wave, octaveHarmonic, fifthHarmonic }`. */
+    setRecipe(next) {
+      if (Object.keys(next).every((key) => next[key] === recipe[key])) return;
+      recipe = next;
+      LEVEL_HARMONICS.forEach((_, level) => staleLevels.add(level));
+      schedule();
+    },
+
+    /** Lets the table of a note that starts now jump the queue, within one slice's worth of work. */
+    hurry(hz, fmDepth) {
+      const level = levelWithin(highestHarmonic(LIKELY_TOP_HZ / hz, fmDepth), 0);
+      if (staleLevels.has(level) && work < WORK_PER_SLICE) build(level);
+    },
+  };
+}
