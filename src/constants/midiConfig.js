@@ -62,6 +62,9 @@ const expression = section('Expression', {
 /** The options that shape the messages. A change to any of them sets the receivers up again. */
 export const WIRE_FIELDS = { ...channels, ...bend, ...expression };
 
+/** The same fields, in a list for each section. */
+export const WIRE_SECTIONS = [channels, bend, expression].map((table) => Object.values(table));
+
 /** Every field of MidiConfig but its list of enabled destinations. */
 export const MIDI_FIELDS = {
   ...section('Destinations', {

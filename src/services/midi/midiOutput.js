@@ -116,7 +116,10 @@ export function createMidiOutput({ port, instrument, records, notices, clock, li
       update({ enabledDestinationIds: isEnabled ? [...others, id] : others });
     },
     applyProfile: (id) => update(MIDI_PROFILES.find((profile) => profile.id === id).options),
-    sendSetup: receivers.setup,
+    sendSetup() {
+      receivers.setup();
+      notices.inform('MIDI setup sent');
+    },
     testBend: () => bendTest.play(getConfig().bendRangeSemis),
   };
 }

@@ -1,0 +1,31 @@
+import { readFileSync } from 'node:fs';
+
+const LIBRARY = readFileSync(require.resolve('web-midi-test'), 'utf8');
+
+function installInPage({ names, access }) {
+  const { WMT } = window;
+  WMT.midi = access !== 'refused';
+  navigator.requestMIDIAccess = access === 'missing' ? undefined : WMT.requestMIDIAccess;
+  window.midiOutputs = names.map((name) => {
+    const output = { device: new WMT.MidiDst(name), bytes: [] };
+    output.device.receive = (message) => output.bytes.push(...message);
+    output.device.connect();
+    return output;
+  });
+}
+
+/**
+ * Options for `openApp` that give the page Web MIDI outputs with these names. `access` may be
+ * 'refused' or 'missing'.
+ */
+export const withWebMidi = (names, access = 'granted') => ({
+  prepare: (page) =>
+    page.addInitScript(`${LIBRARY};(${installInPage})(${JSON.stringify({ names, access })})`),
+});
+
+/** One of those outputs. `take` gives the bytes that it has received since the last call. */
+export const midiOutputOf = ({ page }, index = 0) => ({
+  take: () => page.evaluate((at) => window.midiOutputs[at].bytes.splice(0), index),
+  unplug: () => page.evaluate((at) => window.midiOutputs[at].device.disconnect(), index),
+  plug: () => page.evaluate((at) => window.midiOutputs[at].device.connect(), index),
+});
