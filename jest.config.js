@@ -38,7 +38,7 @@ module.exports = {
     inNode('unit'),
     onPhone('ios'),
     onPhone('android'),
-    inNode('bundle'),
+    inNode('bundle', { globalSetup: '<rootDir>/test/support/phoneBundle/setup.js' }),
     inNode('browser', { globalSetup: '<rootDir>/test/support/buildApp.js' }),
   ],
 };

@@ -11,6 +11,7 @@ import { COLOR, RADIUS, SPACE } from '../../constants/theme';
 import { useLibrary, useStoreValue } from '../../contexts';
 import { MAX_PERFORMANCE_ITEMS } from '../../services/library/performanceList';
 import PickRow from './PickRow';
+import { EMPTY_MENU_TEXT } from './words';
 
 const labelOf = (item) => PARAMETERS[item.paramKey].label;
 

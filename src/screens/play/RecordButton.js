@@ -5,7 +5,7 @@ import Button from '../../components/controls/Button';
 import { COLOR } from '../../constants/theme';
 import { useRecordings, useStoreValue } from '../../contexts';
 import { systemClock } from '../../services/device/clock';
-import { minutesAndSeconds } from '../../utils/time';
+import { formatDuration } from '../../utils/duration';
 
 export default function RecordButton({ timed }) {
   const recordings = useRecordings();
@@ -28,7 +28,7 @@ export default function RecordButton({ timed }) {
   return (
     <Button
       testID="record"
-      title={recording && timed ? minutesAndSeconds(seconds) : undefined}
+      title={recording && timed ? formatDuration(seconds) : undefined}
       label={recording ? 'Stop recording' : 'Record'}
       tone={recording ? 'danger' : 'plain'}
       onPress={() => (recording ? recordings.stop() : recordings.start())}
