@@ -4,14 +4,19 @@ const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 const { getBundleModeMetroConfig } = require('react-native-worklets/bundleMode');
 
-const config = getBundleModeMetroConfig(getDefaultConfig(__dirname));
+const { withWebProcessor } = require('./tooling/webProcessor');
+
+const cache = path.join(__dirname, '.cache');
+
+const config = withWebProcessor(
+  getBundleModeMetroConfig(getDefaultConfig(__dirname)),
+  path.join(cache, 'synth')
+);
 
 config.resolver.sourceExts.push('md');
 config.transformer.babelTransformerPath = require.resolve('./tooling/transformer');
 
-config.cacheStores = ({ FileStore }) => [
-  new FileStore({ root: path.join(__dirname, '.cache', 'metro') }),
-];
+config.cacheStores = ({ FileStore }) => [new FileStore({ root: path.join(cache, 'metro') })];
 config.resolver.blockList.push(/[\\/]\.cache[\\/](metro|export)[\\/]/);
 
 // Cached modules point at worklet files inside node_modules, which a new install deletes.
