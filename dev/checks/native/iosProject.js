@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+
+import plist from '@expo/plist';
+
+import { version } from '../../../package.json';
+import { readText } from './tools';
+
+function checkAudioAndMidi(info, entitlements) {
+  const [component] = info.AudioComponents;
+  assert.equal(component.type, 'aurg');
+  assert.match(`${component.subtype} ${component.manufacturer}`, /^\w{4} \w{4}$/);
+  assert.ok(component.name && component.version > 0, 'The component needs a name and a version');
+  assert.deepEqual({ ...entitlements }, { 'inter-app-audio': true });
+  assert.deepEqual(info.UIBackgroundModes, ['audio']);
+  assert.deepEqual(info.NSBonjourServices, ['_apple-midi._udp']);
+  assert.match(info.NSLocalNetworkUsageDescription, /MIDI/);
+}
+
+function checkFileTypes(info) {
+  const extensions = Object.fromEntries(
+    info.UTExportedTypeDeclarations.map((type) => [
+      type.UTTypeIdentifier,
+      type.UTTypeTagSpecification['public.filename-extension'],
+    ])
+  );
+  const opened = info.CFBundleDocumentTypes.flatMap((type) => type.LSItemContentTypes);
+  assert.deepEqual(
+    opened.flatMap((id) => extensions[id] ?? id),
+    ['quartal', 'quartalbackup', 'com.microsoft.waveform-audio', 'public.zip-archive']
+  );
+  // The importer deletes what it is handed, so that must be a copy.
+  assert.equal(info.LSSupportsOpeningDocumentsInPlace, false);
+}
+
+export function checkIosProject(root) {
+  const read = (file) => readText(root, 'ios', file);
+  const info = plist.parse(read('Quartal/Info.plist'));
+  checkAudioAndMidi(info, plist.parse(read('Quartal/Quartal.entitlements')));
+  checkFileTypes(info);
+
+  const permissions = Object.keys(info).filter((key) => key.endsWith('UsageDescription'));
+  assert.deepEqual(permissions, ['NSLocalNetworkUsageDescription']);
+  assert.equal(info.CFBundleShortVersionString, version);
+  assert.equal(info.RCTAsyncStorageExcludeFromBackup, false);
+  assert.equal(info.UIRequiresFullScreen, true);
+  assert.doesNotMatch(read('Quartal/Info.plist'), /Portrait/);
+
+  assert.match(read('Quartal.xcodeproj/project.pbxproj'), /factory-presets\.json in Resources/);
+  // Without these two, the audio library downloads codecs during the build.
+  assert.match(read('Podfile'), /DISABLE_AUDIOAPI_FFMPEG'\] = '1'/);
+  assert.match(read('Podfile'), /DISABLE_AUDIOAPI_STATIC_EXTERNAL_LIBS'\] = '1'/);
+}
