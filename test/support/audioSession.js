@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers';
+
 import { createAudioSession } from '../../src/services/audio/audioSession';
 import { createNotices } from '../../src/services/notices';
 import { createRecords } from '../../src/services/storage/records';
@@ -5,8 +7,6 @@ import { createSteppedClock } from '../../src/utils/steppedClock';
 import { createFakeHost, createFakeRouting } from '../fakes/host';
 import { createFakeKeyValue } from '../fakes/keyValue';
 import { createFakeLifecycle } from '../fakes/lifecycle';
-
-const { setImmediate } = require('node:timers');
 
 /** Resolves when every promise that waits on no timer has run its course. */
 export const settled = () => new Promise((resolve) => setImmediate(resolve));

@@ -12,7 +12,7 @@ export const afterFade = () => new Promise((resolve) => setTimeout(resolve, FADE
  * What both live hosts keep on the touch thread. The engine outlives the audio threads that play
  * it, so the latest payload of each channel is kept, and a new thread starts from the present sound.
  */
-export function createHostCore() {
+export function createHostCore({ defer }) {
   const { getState, setState, subscribe } = createStore({
     status: 'starting',
     sampleRate: 0,
@@ -33,7 +33,7 @@ export function createHostCore() {
       latest.set(channel, payload);
       deliver?.(channel, payload);
     },
-    defer: (task) => setTimeout(task, 0),
+    defer,
   });
 
   function show(part) {

@@ -50,29 +50,43 @@ export function createLiveKernel({ sampleRate, bufferFrames, now, tickMs, collec
     kernel = createKernel(sampleRate);
     delivered.fill(null);
     hasNews = true;
-    deliver();
+  }
+
+  function discard(error) {
+    kernel = null;
+    tell({ faults: health.faults + 1, lastFault: String(error) });
+  }
+
+  /** Hands over what was received without waiting for a block, to a new kernel if one is due. */
+  function catchUp() {
+    try {
+      if (!kernel && framesUntilRebuild <= 0) build();
+      if (kernel) deliver();
+    } catch (error) {
+      discard(error);
+    }
   }
 
   function renderTimed(left, right, frames) {
-    const startMs = now();
-    deliver();
-    kernel.render(left, right, frames);
-    countBlock(now() - startMs, frames);
+    try {
+      const startMs = now();
+      deliver();
+      kernel.render(left, right, frames);
+      countBlock(now() - startMs, frames);
+    } catch (error) {
+      discard(error);
+    }
   }
 
   /** Never throws, and always writes both sides: the buffers may hold an earlier block. */
   function render(left, right, frames) {
     framesUntilRebuild -= frames;
-    try {
-      if (!kernel && framesUntilRebuild <= 0) build();
-      if (kernel) return renderTimed(left, right, frames);
-    } catch (error) {
-      kernel = null;
-      tell({ faults: health.faults + 1, lastFault: String(error) });
-    }
+    if (!kernel) catchUp();
+    if (kernel) renderTimed(left, right, frames);
+    if (kernel) return;
     left.fill(0);
     right.fill(0);
   }
 
-  return { receive, render };
+  return { receive, catchUp, render };
 }

@@ -7,3 +7,6 @@ jest.mock('react-native-worklets', () => ({
   ...jest.requireActual('react-native-worklets'),
   createSynchronizable: require('./synchronizable').createSynchronizable,
 }));
+
+// React Native has this, and its Jest preset does not.
+global.requestIdleCallback = (task) => setTimeout(task, 0);

@@ -2,44 +2,57 @@ import { createSynchronizable } from 'react-native-worklets';
 
 import { CHANNELS } from '../../kernel';
 
+// Voices change in almost every block, and the many other channels seldom.
+const GROUPS = [['voices'], CHANNELS.filter((channel) => channel !== 'voices')];
+
 /**
  * The cells that the touch thread and the audio thread share. Reading a cell copies all of it, so
- * the audio thread polls one number for each block and fetches only the payloads that changed.
+ * the audio thread polls a version for each group and fetches only the payloads that changed.
  */
 export const createMailbox = () => ({
-  version: createSynchronizable(0),
-  slots: CHANNELS.map((channel) => ({
-    channel,
+  groups: GROUPS.map((channels) => ({
     version: createSynchronizable(0),
-    payload: createSynchronizable(null),
+    slots: channels.map((channel) => ({
+      channel,
+      version: createSynchronizable(0),
+      payload: createSynchronizable(null),
+    })),
   })),
   health: createSynchronizable(null),
 });
 
 /** The touch thread's end. A version is written after what it announces. */
-export function createSender(mailbox) {
-  const slots = new Map(mailbox.slots.map((slot) => [slot.channel, slot]));
+export function createSender({ groups }) {
+  const places = new Map(
+    groups.flatMap((group) => group.slots.map((slot) => [slot.channel, { group, slot }]))
+  );
   let version = 0;
   return function send(channel, payload) {
-    const slot = slots.get(channel);
+    const { group, slot } = places.get(channel);
     version += 1;
     slot.payload.setBlocking(payload);
     slot.version.setBlocking(version);
-    mailbox.version.setBlocking(version);
+    group.version.setBlocking(version);
   };
 }
 
 /** The audio thread's end. A payload sent during a look is fetched again by the next one. */
-export function createCollector({ version, slots }) {
-  let seenVersion = 0;
-  return function collect(receive) {
-    const presentVersion = version.getBlocking();
-    if (presentVersion === seenVersion) return;
+export function createCollector({ groups }) {
+  const seenVersions = groups.map(() => 0);
+
+  function fetchNewer(slots, seenVersion, receive) {
     for (let index = 0; index < slots.length; index++) {
-      const slot = slots[index];
-      if (slot.version.getBlocking() > seenVersion)
-        receive(slot.channel, slot.payload.getBlocking());
+      const { channel, version, payload } = slots[index];
+      if (version.getBlocking() > seenVersion) receive(channel, payload.getBlocking());
     }
-    seenVersion = presentVersion;
+  }
+
+  return function collect(receive) {
+    for (let index = 0; index < groups.length; index++) {
+      const version = groups[index].version.getBlocking();
+      if (version > seenVersions[index])
+        fetchNewer(groups[index].slots, seenVersions[index], receive);
+      seenVersions[index] = version;
+    }
   };
 }

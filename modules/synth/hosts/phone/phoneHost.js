@@ -14,7 +14,8 @@ const WATCH_MS = 500;
 const deviceRate = () => clamp(AudioManager.getDevicePreferredSampleRate(), 8000, 96000);
 
 export function createPhoneHost() {
-  const core = createHostCore();
+  // An idle callback yields to waiting touches and then runs at once; a timer would wait for a frame.
+  const core = createHostCore({ defer: (task) => requestIdleCallback(task) });
   const session = createSystemSession();
   let wantedFrames = 0;
   let output = null;

@@ -11,7 +11,11 @@ class SynthProcessor extends AudioWorkletProcessor {
       tickMs: 1,
       report: (health) => this.port.postMessage(health),
     });
-    this.port.onmessage = ({ data }) => this.kernel.receive(data.channel, data.payload);
+    this.port.onmessage = ({ data }) => {
+      this.kernel.receive(data.channel, data.payload);
+      // No block runs while audio is locked, and the tap that unlocks it should be heard.
+      this.kernel.catchUp();
+    };
   }
 
   process(inputs, outputs) {

@@ -1,5 +1,6 @@
 import { refusal } from '../../../../src/utils/refusal';
 import { afterFade, createHostCore } from '../hostCore';
+import { createDefer } from './defer';
 
 // A browser that will not start audio leaves `resume()` pending, so only time tells.
 const LOCKED_AFTER_MS = 200;
@@ -19,7 +20,7 @@ function assertWorklets() {
 }
 
 export function createWebHost(processorSource) {
-  const core = createHostCore();
+  const core = createHostCore({ defer: createDefer() });
   const processorUrl = URL.createObjectURL(
     new Blob([processorSource], { type: 'text/javascript' })
   );
