@@ -90,10 +90,11 @@ export function describePads(params) {
   }
 
   function describe(centre) {
-    const step = frets.stepAt(frets.nearestRung(centre)) + 0;
-    const pad = { step, text: textOf(step), tone: 'dark' };
     const litStep = lights.stepAt(lights.nearestRung(centre));
-    if (litStep < centre - padSteps / 2 || litStep >= centre + padSteps / 2) return pad;
+    const isLit = litStep >= centre - padSteps / 2 && litStep < centre + padSteps / 2;
+    const step = (isLit && frets === scale ? litStep : Math.round(centre)) + 0;
+    const pad = { step, text: textOf(step), tone: 'dark' };
+    if (!isLit) return pad;
     if (modulo(litStep - rootStep, divisions) !== 0) return { ...pad, tone: 'light' };
     // An octave's number would run into that of a step, or of cents.
     if (!/\D$/.test(pad.text)) return { ...pad, tone: 'root' };

@@ -1,0 +1,116 @@
+import fc from 'fast-check';
+
+import { DEFAULT_PARAMS } from '../../../src/constants/parameters';
+import { readTake, readTakeFile } from '../../../src/services/takes/readTake';
+import { testWave } from '../../support/library';
+import { during, peak, pitchHz } from '../../support/measure';
+import { renderTake } from '../../support/renderTake';
+
+const down = { t: 0.01, type: 'down', id: 1, x: 0.5, y: 0.5 };
+const up = { t: 0.25, type: 'up', id: 1 };
+const clean = { sampleRate: 48000, seconds: 0.3, params: { wave: 'sine' }, events: [down, up] };
+
+function faultOf(read) {
+  try {
+    read();
+  } catch (error) {
+    if (error.name !== 'Refusal') throw error;
+    return error.detail;
+  }
+}
+
+test('missing params take their defaults, and wild ones are clamped', () => {
+  expect(readTake({ ...clean, params: undefined }).params).toEqual(DEFAULT_PARAMS);
+  expect(readTake({ ...clean, params: { gain: 7, temperament: 53, colour: 1 } }).params).toEqual({
+    ...DEFAULT_PARAMS,
+    gain: 1,
+    temperament: 53,
+    rowIntervalSteps: 22,
+  });
+});
+
+test('a take as people type it is the same as a clean one', () => {
+  const typed = {
+    title: 'Unknown keys are ignored',
+    sampleRate: '48,000',
+    seconds: '0,3',
+    params: { wave: 'Sine' },
+    events: [
+      { ...up, t: '0,250', id: '1', x: null },
+      { ...down, type: 'Down', x: '.5' },
+    ],
+  };
+  const text = `\ufeff${JSON.stringify(typed, null, 2).replace(/\n/g, '\r\n')}`;
+  expect(readTakeFile(Buffer.from(text))).toEqual(readTake(clean));
+});
+
+test.each([
+  [{ sampleRate: undefined }, 'sampleRate is missing'],
+  [{ sampleRate: 44.1 }, 'sampleRate must be a whole number from 8000 to 192000, not 44.1'],
+  [{ seconds: 1e9 }, 'seconds must be a number from 0.001 to 1800, not 1000000000'],
+  [{ version: 2 }, 'It is of version 2, which needs a newer Quartal'],
+  [{ params: [] }, 'params must be an object, not a list of 0'],
+  [{ params: { temperament: 31 } }, 'params.temperament must be one of 12, 24, 53, 665, not 31'],
+  [{ waveform: [0, 1] }, 'waveform must hold 2048 samples'],
+  [{ events: {} }, 'events must be a list, not an object'],
+  [{ events: [null] }, 'events[0] must be an object, not null'],
+  [{ events: [up, { ...down, type: 'tap' }] }, 'events[1].type must be one of down, move, up,'],
+  [{ events: [{ t: 0, type: 'down', id: 1, x: 1 }] }, 'events[0].y is missing'],
+  [
+    { events: [{ ...down, x: 'left' }] },
+    'events[0].x must be a number from -1000 to 1000, not "left"',
+  ],
+  [{ events: [{ ...down, t: -1 }] }, 'events[0].t must be a number from 0 to 1800, not -1'],
+  [
+    { events: [{ t: 0, type: 'params', params: { gain: 'max' } }] },
+    'events[0].params.gain must be',
+  ],
+])('%j is refused: %s', (change, fault) => {
+  expect(faultOf(() => readTake({ ...clean, ...change }))).toContain(fault);
+});
+
+test('any value in any place is refused in one line, or renders within ±1', () => {
+  const held = { type: 'held', row: 0, height: 0, playedStep: 0, targetStep: 0, octaves: 0 };
+  const events = [
+    {
+      ...down,
+      ...held,
+      tuningCents: 0,
+      params: { scale: 'blues', padSpan: 'scale' },
+      slurred: true,
+    },
+    { t: 0, type: 'params', params: { snapSpeed: 1 } },
+    { t: 0.01, type: 'whammyMove', position: 1 },
+    { ...down, id: 2 },
+  ];
+  const anyValue = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.integer({ min: -999, max: 999 }));
+  const property = fc.property(fc.nat(4), fc.nat(), anyValue, (part, keyIndex, value) => {
+    const take = structuredClone({ ...clean, sampleRate: 8000, events });
+    const target = take.events[part] ?? take;
+    const keys = Object.keys(target);
+    target[keys[keyIndex % keys.length]] = value;
+    const render = () =>
+      expect(peak(renderTake({ ...take, seconds: 0.05 }).left)).toBeLessThanOrEqual(1);
+    expect(faultOf(render) ?? 'rendered').toMatch(/^.{8,240}$/);
+  });
+  fc.assert(property, { seed: 6, numRuns: 400 });
+});
+
+test('a take plays its waveform, and a later one, in mono if it asks', () => {
+  const { left, right } = renderTake({
+    seconds: 0.6,
+    monoOut: true,
+    params: { wave: 'custom', baseNote: 57, delayMix: 0.01, delayTimeMs: 20 },
+    waveform: [...testWave(2)],
+    events: [down, { t: 0.3, type: 'waveform', waveform: [...testWave(3)] }],
+  });
+  const heard = [0.1, 0.4].map((t) => pitchHz(during(left, 48000, t, t + 0.2), 48000));
+  expect(heard.map(Math.round)).toEqual([440, 660]);
+  expect(left.every((sample, frame) => sample === right[frame])).toBe(true);
+});
+
+test('a note sounds within a block of its time, and never before it', () => {
+  const first = renderTake(clean).left.findIndex((sample) => sample !== 0);
+  expect(first).toBeGreaterThanOrEqual(480);
+  expect(first).toBeLessThan(480 + 128);
+});
