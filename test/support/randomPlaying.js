@@ -1,6 +1,8 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { PARAMETERS } from '../../src/constants/parameters';
+import { pick } from '../../src/utils/objects';
+import { anyParams } from './anyParams';
 
 const between = (min, max) => fc.integer({ min: 100 * min, max: 100 * max }).map((n) => n / 100);
 const event = (type, fields) => fc.record({ type: fc.constant(type), ...fields });
@@ -8,18 +10,12 @@ const event = (type, fields) => fc.record({ type: fc.constant(type), ...fields }
 const id = fc.nat(19);
 const touch = { id, x: between(-2, 27), y: between(-1, 6) };
 
-function valueOf({ kind, min, max, options }) {
-  if (kind === 'number') return between(min, max);
-  return kind === 'toggle' ? fc.boolean() : fc.constantFrom(...options.map(({ value }) => value));
-}
-
-const playSettings = Object.values(PARAMETERS).filter(({ tab }) => /tuning|surface/.test(tab));
+const PLAY_KEYS = Object.keys(PARAMETERS).filter((key) =>
+  /tuning|surface/.test(PARAMETERS[key].tab)
+);
 
 /** Some of the params that the play rules read. */
-export const anySettings = fc.record(
-  Object.fromEntries(playSettings.map((field) => [field.key, valueOf(field)])),
-  { requiredKeys: [] }
-);
+export const anySettings = fc.tuple(anyParams, fc.subarray(PLAY_KEYS)).map((pair) => pick(...pair));
 
 const weighted = (pairs) =>
   fc.oneof(...pairs.map(([weight, arbitrary]) => ({ weight, arbitrary })));

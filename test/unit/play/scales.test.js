@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SCALES } from '../../../src/constants/scales';
 import { describePads, findGap, PAD_KEYS } from '../../../src/utils/layout';

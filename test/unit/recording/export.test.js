@@ -1,6 +1,6 @@
 import { openFakeExportThread } from '../../fakes/exportThread';
 import { centsBetween, during, peak, pitchHz, toDb } from '../../support/measure';
-import { readMidiFile, readWav } from '../../support/readExports';
+import { playMidiFile, readWav } from '../../support/readExports';
 import { openStudio } from '../../support/studio';
 
 /** Half a second each of A4, a slide of 30 cents, the whammy, and a transposition. */
@@ -30,7 +30,7 @@ test('a bend has the same pitches in the WAV and in the MIDI file', async () => 
   expect(files.shared.map(({ name }) => name)).toEqual(['AC DC take 2.wav', 'AC DC take 2.mid']);
 
   const { left, sampleRate } = readWav(files.shared[0].bytes);
-  const moments = readMidiFile(files.shared[1].bytes);
+  const moments = playMidiFile(files.shared[1].bytes);
   [0, 30, 130, 330].forEach((cents, index) => {
     const t = index / 2 + 0.1;
     expect(

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readTakeFile } from '../../../src/services/takes/readTake';
 import { createTakePlayer } from '../../../src/services/takes/takePlayer';

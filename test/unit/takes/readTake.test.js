@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DEFAULT_PARAMS } from '../../../src/constants/parameters';
 import { readTake, readTakeFile } from '../../../src/services/takes/readTake';
