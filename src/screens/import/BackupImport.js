@@ -2,12 +2,16 @@ import ConfirmDialog from '../../components/layout/ConfirmDialog';
 
 const DAY = { day: 'numeric', month: 'long', year: 'numeric' };
 
-export default function BackupImport({ offer: { createdAt, holds }, onAccept, onClose }) {
-  const day = new Date(createdAt).toLocaleDateString(undefined, DAY);
+export default function BackupImport({ offer: { createdAt, holds, notes }, onAccept, onClose }) {
+  const paragraphs = [
+    `It holds ${holds ? `${holds} and settings` : 'only settings'}.`,
+    'Restoring adds what is missing here. It replaces nothing, and keeps the settings that you have changed.',
+    ...notes,
+  ];
   return (
     <ConfirmDialog
-      title={`Restore the backup of ${day}?`}
-      text={`It holds ${holds ? `${holds} and your settings` : 'only settings'}. Restoring adds what is missing here. It replaces nothing, and keeps the settings that you have changed.`}
+      title={`Restore the backup of ${new Date(createdAt).toLocaleDateString('en', DAY)}?`}
+      text={paragraphs.join('\n')}
       confirmTitle="Restore"
       tone="active"
       onConfirm={onAccept}

@@ -13,7 +13,7 @@ export const looseValues = v.custom(isObject, 'must be an object');
 
 export const objectOf = (entries) => v.pipe(looseValues, v.object(entries, 'is missing'));
 
-export const listOf = (item) => v.optional(v.array(item, 'must be a list'), () => []);
+export const listOf = (item) => v.array(item, 'must be a list');
 
 /** Any name is made to fit. A text editor may have left one such as 808 without its quotes. */
 export const nameOr = (fallback) =>

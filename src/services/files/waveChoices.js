@@ -33,6 +33,14 @@ async function mayHoldCycle(source, entry, pace) {
   return true;
 }
 
+/** As a file browser lists them: "Saw 2" before "saw 10". */
+function inPathOrder(entries) {
+  const keyOf = (path) => path.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(9, '0'));
+  return entries
+    .map((entry) => ({ ...entry, key: keyOf(entry.path) }))
+    .sort((a, b) => (a.key < b.key ? -1 : 1));
+}
+
 function describeFaults(faults) {
   if (!faults.length) return 'It is a zip file with no WAV file inside';
   const [{ path, cause }] = faults;
@@ -58,7 +66,7 @@ export async function choicesInZip(source, { count, entries }, pace) {
     choices.push({ path: entry.path, read });
   }
 
-  for (const entry of [...entries].sort((a, b) => (a.path < b.path ? -1 : 1))) {
+  for (const entry of inPathOrder(entries)) {
     const { cause } = await attempt(() => offer(entry));
     if (cause) faults.push({ path: entry.path, cause });
     await pace();

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { safeFileName, stemOf } from '../../../src/utils/fileName';
 import { parseJsonFile } from '../../../src/utils/jsonFile';

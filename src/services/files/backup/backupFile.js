@@ -47,20 +47,10 @@ const date = v.fallback(
   new Date(0).toISOString()
 );
 
-const params = v.pipe(
-  looseValues,
-  v.transform(readParams),
-  v.check(
-    ({ faults }) => !faults.length,
-    ({ input }) => `has a fault: ${input.faults[0]}`
-  ),
-  v.transform((read) => read.params)
-);
-
 const schema = objectOf({
   createdAt: date,
   presets: listOf(
-    objectOf({ id, name: nameOr('Preset'), createdAt: date, updatedAt: date, params })
+    objectOf({ id, name: nameOr('Preset'), createdAt: date, updatedAt: date, params: looseValues })
   ),
   waves: listOf(
     objectOf({
@@ -73,7 +63,7 @@ const schema = objectOf({
   ),
   stars: listOf(text),
   performance: listOf(text),
-  settings: v.optional(looseValues, () => ({})),
+  settings: looseValues,
   recordings: listOf(objectOf({ id, name: nameOr('Recording'), createdAt: date })),
 });
 
@@ -123,7 +113,10 @@ export async function writeBackup({ contents, readTake, write, pace }) {
 // By base name, so that a backup still opens after it was unzipped and zipped again as a folder.
 export const isBackup = (entries) => entries.some(({ path }) => baseName(path) === CONTENTS_NAME);
 
-/** A backup's checked contents. Takes stay in the file until `readTake` asks for one. */
+/**
+ * A backup's checked contents; `faults` names the values that took their default. Takes stay in
+ * the file until `readTake` asks for one.
+ */
 export async function readBackup(source, entries, pace) {
   const parts = new Map(entries.map((entry) => [baseName(entry.path), entry]));
 
@@ -137,8 +130,17 @@ export async function readBackup(source, entries, pace) {
   const value = parseJsonFile(await readPart(CONTENTS_NAME), BAD_BACKUP);
   if (!hasFormat(value, FORMAT)) throw refusal(BAD_BACKUP, `Its "format" is not "${FORMAT}"`);
   await pace();
+  const contents = readVersioned(value, { latestVersion: VERSION, schema, message: BAD_BACKUP });
+  const faults = [];
+  for (const preset of contents.presets) {
+    const read = readParams(preset.params);
+    preset.params = read.params;
+    faults.push(...read.faults.map((fault) => `${preset.name}: ${fault}`));
+    await pace();
+  }
   return {
-    contents: readVersioned(value, { latestVersion: VERSION, schema, message: BAD_BACKUP }),
+    contents,
+    faults,
     readTake: (recording) => readPart(takeName(recording.id)),
   };
 }

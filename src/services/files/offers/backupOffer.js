@@ -15,6 +15,9 @@ export const offerBackup = ({ backup }, { backups, notices }) => ({
     kind: 'backup',
     createdAt: backup.contents.createdAt,
     holds: describeCounts((key) => backup.contents[key].length),
+    notes: backup.faults.length
+      ? [`These values take their defaults:\n${listFaults(backup.faults)}`]
+      : [],
   },
   async save() {
     const { added, faults } = await backups.restore(backup);

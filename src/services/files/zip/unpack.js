@@ -10,7 +10,9 @@ const DEFLATED = 8;
 /** How much is checksummed between two chances to pause. */
 export const SLICE_BYTES = 64 * 1024;
 
-// A byte can inflate to 1,032, so small steps bound the work done past a false size.
+const MOST_INFLATION = 1032;
+
+// Small steps bound the work that is done past a false size.
 const INFLATE_STEP_BYTES = 256;
 
 // Deflate spends at most 15 bits on a byte. It keeps noise in raw blocks of up to 64 KB, and
@@ -31,7 +33,8 @@ async function readPacked(source, entry, length) {
     throw unsupported('It is packed by a method other than Deflate; unzip it first');
   }
   const { u16, u32 } = numbersIn(await readRange(source, entry.headerStart, LOCAL_HEADER_BYTES));
-  if (u32(0) !== LOCAL_SIGNATURE) throw damagedZip();
+  if (u32(0) !== LOCAL_SIGNATURE || entry.size > entry.packedSize * MOST_INFLATION)
+    throw damagedZip();
   const start = entry.headerStart + LOCAL_HEADER_BYTES + u16(26) + u16(28);
   return readRange(source, start, Math.min(entry.packedSize, mostPackedBytes(length)));
 }
