@@ -1,0 +1,34 @@
+import { mockNativeIo } from '../fakes/quartalIo';
+
+/** Loads one of the native module's JavaScript faces afresh, on the fake for that platform. */
+export function loadOnPhone(platform, face) {
+  const backing = mockNativeIo(platform);
+  jest.resetModules();
+  jest.doMock('../../modules/quartal-io/nativeIo', () => backing);
+  return { ...require(`../../modules/quartal-io/${face}`), phone: backing.nativeIo.phone };
+}
+
+/** A destination as each platform's native code describes it. */
+export const ENDPOINT = {
+  ios: (handle, name, more) => ({ handle, name, kind: 'hardware', ...more }),
+  android: (handle, deviceName, more) => ({
+    handle,
+    deviceName,
+    kind: 'hardware',
+    portName: '',
+    portNumber: 0,
+    portCount: 1,
+    ...more,
+  }),
+};
+
+/** An open port with these endpoints plugged in and enabled. */
+export async function openPhonePort(platform, endpoints) {
+  const { createMidiPort, phone } = loadOnPhone(platform, 'midiPort');
+  const port = createMidiPort();
+  const listed = (key) => port.listDestinations().map((destination) => destination[key]);
+  phone.setEndpoints(endpoints);
+  await port.open({ network: false });
+  port.setEnabled(listed('id'));
+  return { port, phone, listed };
+}

@@ -1,0 +1,152 @@
+import fc from 'fast-check';
+
+import { createMidiReceiver } from '../../support/midiReceiver';
+import { createMidiRig } from '../../support/midiRig';
+import { ENDPOINT, loadOnPhone, openPhonePort } from '../../support/phoneIo';
+
+const NOTE_ON = [0x91, 60, 100];
+const NOTE_OFF = [0x81, 60, 0];
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+describe.each(['ios', 'android'])('the MIDI port on %s', (platform) => {
+  const synth = ENDPOINT[platform]('1', 'Synth');
+  const organ = ENDPOINT[platform]('2', 'Organ');
+  const openBoth = () => openPhonePort(platform, [synth, organ]);
+
+  function notesLeftOn(bytes) {
+    const receiver = createMidiReceiver();
+    receiver.receive(bytes);
+    return receiver.sounding().length;
+  }
+
+  test('bytes go to every enabled destination, or to the one that is named', async () => {
+    const { port, phone, listed } = await openBoth();
+    port.send(NOTE_ON);
+    port.send(new Uint8Array(NOTE_OFF), listed('id')[1]);
+    expect(phone.received).toEqual({ 1: NOTE_ON, 2: [...NOTE_ON, ...NOTE_OFF] });
+  });
+
+  test('a disabled destination is released for other apps and gets nothing more', async () => {
+    const { port, phone, listed } = await openBoth();
+    const [synthId, organId] = listed('id');
+    port.setEnabled([organId]);
+    port.send(NOTE_ON);
+    port.send(NOTE_ON, synthId);
+    expect(phone.received).toEqual({ 2: NOTE_ON });
+    expect(phone.connected).toEqual(new Set(['2']));
+  });
+
+  test('a destination with 250 ms of messages waiting is dropped, and the other plays on', async () => {
+    const { port, phone, listed } = await openBoth();
+    phone.waitedMs[1] = 249;
+    port.send(NOTE_ON);
+    expect(listed('name')).toEqual(['Synth', 'Organ']);
+    phone.waitedMs[1] = 250;
+    port.send([0x92, 64, 100]);
+    port.send(NOTE_OFF);
+    expect(listed('name')).toEqual(['Organ']);
+    expect(notesLeftOn(phone.received[1])).toBe(0);
+    expect(notesLeftOn(phone.received[2])).toBe(1);
+  });
+
+  test('a drop is announced after the send that found it, not inside it', async () => {
+    const { port, phone } = await openBoth();
+    const onChange = jest.fn();
+    port.onChange(onChange);
+    phone.waitedMs[1] = 900;
+    port.send(NOTE_ON);
+    expect(onChange).not.toHaveBeenCalled();
+    await Promise.resolve();
+    expect(onChange).toHaveBeenCalledTimes(1);
+  });
+
+  test('a failing destination is retried ever less often, and forgiven after a good minute', async () => {
+    const { phone, listed } = await openBoth();
+    function secondsAway() {
+      phone.emit('onMidiFailure', { handle: '1' });
+      phone.emit('onMidiFailure', { handle: '1' });
+      let seconds = 0;
+      for (; seconds < 999 && !listed('name').includes('Synth'); seconds += 1) {
+        jest.advanceTimersByTime(1000);
+      }
+      return seconds;
+    }
+    expect(Array.from({ length: 7 }, secondsAway)).toEqual([2, 4, 8, 16, 32, 60, 60]);
+    jest.advanceTimersByTime(60000);
+    expect(secondsAway()).toBe(2);
+  });
+
+  test('replugging a dropped destination brings it back at once', async () => {
+    const { phone, listed } = await openBoth();
+    phone.emit('onMidiFailure', { handle: '1' });
+    phone.setEndpoints([organ]);
+    phone.setEndpoints([synth, organ]);
+    expect(listed('name')).toEqual(['Synth', 'Organ']);
+  });
+
+  test('unplugged during a chord, a synthesizer comes back enabled, set up and in tune', async () => {
+    const { createMidiPort, phone } = loadOnPhone(platform, 'midiPort');
+    const { midi, clock, down, move, up } = createMidiRig({ port: createMidiPort() });
+    phone.setEndpoints([synth]);
+    await midi.load();
+    await midi.open();
+    midi.setDestination(midi.getState().destinations[0].id, true);
+    down(1, 0);
+    down(2, 4);
+    phone.setEndpoints([]);
+    [1, 2].forEach(up);
+
+    const handle = platform === 'ios' ? '1' : '7';
+    phone.received = {};
+    phone.setEndpoints([{ ...synth, handle }]);
+    down(3, 0);
+    move(3, 5.5);
+    clock.advance(1000);
+
+    const receiver = createMidiReceiver();
+    receiver.receive(phone.received[handle]);
+    expect(receiver.sounding()).toMatchObject([{ pitchCents: expect.closeTo(-350, 0) }]);
+  });
+
+  test('a device without MIDI says so, and sending does nothing', async () => {
+    const { createMidiPort, phone } = loadOnPhone(platform, 'midiPort');
+    phone.hasMidi = false;
+    const port = createMidiPort();
+    await port.open({ network: true });
+    port.setVirtualSource(true);
+    port.send(NOTE_ON);
+    expect(port.getAccess().status).toBe('unsupported');
+    expect(phone.calls).toEqual([['openMidi']]);
+  });
+
+  test('whatever happens, exactly the listed and enabled destinations are connected', async () => {
+    const all = [synth, organ, ENDPOINT[platform]('3', 'Drums')];
+    const handles = { Synth: '1', Organ: '2', Drums: '3' };
+    const anyHandle = fc.constantFrom('1', '2', '3');
+    const anyStep = fc.oneof(
+      fc.record({ plugged: fc.subarray(all) }),
+      fc.record({ enabled: fc.subarray([0, 1, 2]) }),
+      fc.record({ failed: anyHandle }),
+      fc.record({ stalled: anyHandle }),
+      fc.record({ waitMs: fc.nat(9000) })
+    );
+    const property = fc.asyncProperty(fc.array(anyStep, { size: 'medium' }), async (steps) => {
+      const { port, phone, listed } = await openPhonePort(platform, all);
+      const ids = listed('id');
+      let enabledIds = ids;
+      for (const { plugged, enabled, failed, stalled, waitMs = 0 } of steps) {
+        if (plugged) phone.setEndpoints(plugged);
+        if (enabled) port.setEnabled((enabledIds = enabled.map((index) => ids[index])));
+        if (failed) phone.emit('onMidiFailure', { handle: failed });
+        phone.waitedMs = { [stalled]: 300 };
+        jest.advanceTimersByTime(waitMs);
+        port.send(NOTE_ON);
+        const wanted = port.listDestinations().filter(({ id }) => enabledIds.includes(id));
+        expect(phone.connected).toEqual(new Set(wanted.map(({ name }) => handles[name])));
+      }
+    });
+    await fc.assert(property, { seed: 250, numRuns: 40 });
+  });
+});
