@@ -1,6 +1,8 @@
+import { countOf } from '../../utils/counts';
 import { inBatches } from '../../utils/lists';
 import { refusal } from '../../utils/refusal';
 import { createStore } from '../../utils/store';
+import { readRefusal } from './refusals';
 
 // AsyncStorage's multiGet is quadratic in its keys, and touches are served between batches.
 const BATCH_SIZE = 100;
@@ -22,7 +24,6 @@ export function createCollection({ records, noun, read, order }) {
   const idsWith = (fault) => [...faults.keys()].filter((id) => faults.get(id) === fault);
   const publish = () =>
     setState({ items: [...byId.values()].sort(order), damagedIds: idsWith('damaged') });
-  const count = (number) => (number === 1 ? `a ${noun}` : `${number} ${noun}s`);
 
   function note(id, { value, fault }) {
     if (value) byId.set(id, value);
@@ -43,7 +44,7 @@ export function createCollection({ records, noun, read, order }) {
   async function readAll() {
     await takeIn(await records.keysIn(folder));
     for (const fault of new Set(faults.values())) {
-      const label = count(idsWith(fault).length);
+      const label = countOf(idsWith(fault).length, noun);
       records.reportFault(label, fault, 'It was left untouched, and the others loaded.');
     }
   }
@@ -82,7 +83,7 @@ export function createCollection({ records, noun, read, order }) {
       note(id, { fault });
       publish();
       throw fault
-        ? records.faultRefusal(`the ${noun}`, fault, 'It was left untouched.')
+        ? readRefusal(`the ${noun}`, fault, 'It was left untouched.')
         : refusal(`This ${noun} has been deleted`);
     },
 

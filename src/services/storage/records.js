@@ -1,28 +1,10 @@
-import { refusal } from '../../utils/refusal';
 import { unwrap, wrap } from './envelope';
+import { readRefusal, writeRefusal } from './refusals';
 
 const PREFIX = 'quartal/';
 
 /** A dragged slider is written once, when it has rested this long. */
 const REST_MS = 400;
-
-const CAUSES = {
-  damaged: 'The stored data is damaged.',
-  newer: 'A newer version of Quartal saved the data; update to open it.',
-  unavailable: 'Storage did not answer; start Quartal again.',
-};
-
-const faultRefusal = (label, fault, outcome) =>
-  refusal(`Could not read ${label}`, `${CAUSES[fault]} ${outcome}`);
-
-const isFull = (error) => /quota|full|space/i.test(`${error.name} ${error.message}`);
-
-function writeRefusal(message, failure) {
-  // AsyncStorage's calls on many keys may reject with a list of errors.
-  const [error] = [failure].flat();
-  const advice = 'Storage is full. Back up your library, then delete some waves or presets.';
-  return refusal(message, isFull(error) ? advice : `Storage failed: ${error.message}`);
-}
 
 /** Versioned JSON records, one to a key. Settings and collections are built on these. */
 export function createRecords({ keyValue, notices, clock }) {
@@ -90,7 +72,6 @@ export function createRecords({ keyValue, notices, clock }) {
     onChange: (listener) =>
       keyValue.onChange((key) => key.startsWith(PREFIX) && listener(key.slice(PREFIX.length))),
 
-    faultRefusal,
-    reportFault: (label, fault, outcome) => notices.report(faultRefusal(label, fault, outcome)),
+    reportFault: (label, fault, outcome) => notices.report(readRefusal(label, fault, outcome)),
   };
 }

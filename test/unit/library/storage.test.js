@@ -136,7 +136,7 @@ describe('storage that fails to read', () => {
       keyValue: createFakeKeyValue({ data, badKeys: [firstKey] }),
     });
     expect(names(library)).toEqual(['Second']);
-    expect(library.told()).toEqual([expect.stringContaining('Could not read a preset')]);
+    expect(library.told()).toEqual([expect.stringContaining('Could not load 1 preset')]);
     ['lead', 'organ'].forEach(library.presets.toggleStar);
     library.presets.moveStar(1, 0);
     expect((await library.restart()).presets.getState().stars).toEqual(['organ', 'lead', first.id]);
@@ -153,7 +153,7 @@ describe('storage that fails to read', () => {
     library.presets.toggleStar('lead');
     await library.records.flush();
     expect(data).toEqual(before);
-    expect(library.told()).toContainEqual(expect.stringContaining('Could not read your presets'));
+    expect(library.told()).toContainEqual(expect.stringContaining('Could not load your presets'));
   });
 });
 
