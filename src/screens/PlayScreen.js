@@ -40,7 +40,7 @@ export default function PlayScreen() {
         onOpenMidi={openMidi}
       />
       <View style={[styles.screen, !portrait && styles.sideBySide]}>
-        <PlayArea />
+        <PlayArea hinting={panel === null} />
         {panel && <SidePanel name={panel} onOpen={setPanel} tab={tab} onTab={setTab} />}
       </View>
       <ImportDialog />

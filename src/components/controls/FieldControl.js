@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/theme';
 import Label from '../Label';
 import Choice from './Choice';
+import NarrowSlider from './NarrowSlider';
 import NumberControl from './NumberControl';
 import Stepper from './Stepper';
 import Toggle from './Toggle';
@@ -40,9 +41,10 @@ export default function FieldControl({
     </Label>
   ) : null;
   if (field.kind === 'number') {
+    if (narrow) return <NarrowSlider field={field} {...control} />;
     return (
       <View>
-        <NumberControl field={field} narrow={narrow} {...control} />
+        <NumberControl field={field} {...control} />
         {help}
       </View>
     );

@@ -8,7 +8,7 @@ import Notice from './Notice';
 const MOST_SHOWN = 2;
 
 /** Notices, or else the first-run hint, over the foot of the grid. Touches pass through them. */
-export default function Messages() {
+export default function Messages({ hinting }) {
   const notices = useNotices();
   const items = useStoreValue(notices, (state) => state.items);
   const hint = useStoreValue(useHints(), (state) => state.hint);
@@ -18,12 +18,12 @@ export default function Messages() {
       {items.slice(-MOST_SHOWN).map((notice) => (
         <Notice key={notice.id} notice={notice} onDismiss={() => notices.dismiss(notice.id)} />
       ))}
-      {hint && items.length === 0 && (
+      {hinting && hint && items.length === 0 && (
         <View testID="hint" role="status" style={styles.hint}>
           <Label kind="value">
             {hint.number}/{hint.count}
           </Label>
-          <Label style={styles.hintText}>{hint.text}</Label>
+          <Label kind="note" style={styles.hintText}>{hint.text}</Label>
         </View>
       )}
     </View>
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACE.sm,
     right: SPACE.sm,
-    bottom: 0,
+    bottom: -2,
     alignItems: 'center',
     gap: SPACE.xs,
     pointerEvents: 'box-none',
@@ -46,12 +46,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.sm,
     paddingHorizontal: 12,
-    paddingVertical: 2,
+    paddingVertical: 1,
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: COLOR.teal,
     backgroundColor: COLOR.stageTop,
     pointerEvents: 'none',
   },
-  hintText: { flexShrink: 1, fontSize: 12 },
+  hintText: { flexShrink: 1, color: COLOR.text },
 });

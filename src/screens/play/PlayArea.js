@@ -9,7 +9,7 @@ import OctaveShift from './OctaveShift';
 import { PAD_GAP, TOP_GAP } from './padMetrics';
 import WhammyStrip from './WhammyStrip';
 
-function PlayArea() {
+function PlayArea({ hinting }) {
   return (
     <GestureHandlerRootView style={styles.area}>
       <View style={styles.edge}>
@@ -18,7 +18,7 @@ function PlayArea() {
       </View>
       <View style={styles.surface}>
         <Grid />
-        <Messages />
+        <Messages hinting={hinting} />
       </View>
     </GestureHandlerRootView>
   );
