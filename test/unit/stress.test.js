@@ -1,0 +1,22 @@
+import { runStress } from '../../dev/stress/run';
+
+test('random playing, settings, interruptions and replugging leave no hung note or bad sample', async () => {
+  const totals = await runStress({ events: 8000, seed: 8 });
+  expect(totals.checks).toBeGreaterThan(20);
+  expect(totals.midiNotes).toBeGreaterThan(1000);
+  expect(totals.peak).toBeGreaterThan(0.1);
+});
+
+/** Makes a method ignore one call in ten. */
+function makeLossy(target, name) {
+  const method = target[name];
+  let calls = 0;
+  target[name] = (...args) => ++calls % 10 !== 0 && method(...args);
+}
+
+test.each([
+  ['A hung note in the sound', ({ host }) => makeLossy(host.engine, 'noteOff')],
+  ['A hung MIDI note', ({ midiPort }) => makeLossy(midiPort, 'send')],
+])('the stress run reports a backing that loses note-offs: %s', (fault, damage) =>
+  expect(runStress({ events: 8000, seed: 8, damage })).rejects.toThrow(fault)
+);
