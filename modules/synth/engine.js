@@ -2,7 +2,6 @@ import { DEFAULT_PARAMS, PARAMETERS } from '../../src/constants/parameters';
 import { readFields } from '../../src/utils/fields';
 import { clamp } from '../../src/utils/numbers';
 import { CUT, RELEASED } from './kernel/protocol';
-import { fmDepth } from './kernel/voices/fm';
 import { createNoteSlots } from './noteSlots';
 import { createTableBuilder } from './tables/builder';
 import { BUILT_IN_WAVES, createCustomWave } from './tables/waves';
@@ -49,7 +48,7 @@ export function createEngine({ send, defer = (task) => task() }) {
   return {
     noteOn(voiceId, hz, velocity = 1, height = 0.5) {
       if (!(hz > 0 && hz < Infinity)) return;
-      tables.hurry(hz, fmDepth(sound, asShare(height)));
+      tables.hurry(hz, asShare(height), sound);
       slots.start(voiceId, hz, asShare(velocity), asShare(height));
     },
 

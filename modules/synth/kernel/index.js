@@ -15,9 +15,9 @@ export { CHANNELS } from './protocol';
  */
 export function createKernel(sampleRate) {
   const shelf = createTableShelf();
-  const pool = createVoicePool(sampleRate, shelf.tables);
-  const bus = createBus(sampleRate);
   const mid = createBlock();
+  const pool = createVoicePool(sampleRate, shelf.tables, mid);
+  const bus = createBus(sampleRate);
   let hasParams = false;
   let voices = null;
   let hasNewVoices = false;
@@ -49,7 +49,7 @@ export function createKernel(sampleRate) {
       right.fill(0, 0, BLOCK_FRAMES);
       return false;
     }
-    pool.render(mid.fill(0));
+    pool.render();
     bus.render(hasVoices, mid, left, right);
     if (!bus.isAwake()) pool.clear();
     return true;

@@ -20,7 +20,7 @@ export function createRamp(sampleRate, seconds = CONTROL_SECONDS) {
       ramp.target = target;
     },
     settle() {
-      ramp.value = ramp.target;
+      ramp.start = ramp.value = ramp.target;
       blocksLeft = 0;
     },
     advance() {

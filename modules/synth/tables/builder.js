@@ -1,12 +1,12 @@
 import { LEVEL_HARMONICS, levelWithin, TABLE_CHANNELS } from '../kernel/protocol';
-import { highestHarmonic } from '../kernel/voices/fm';
+import { fmDepth, highestHarmonic } from '../kernel/voices/fm';
 import { mixTable } from './mix';
 
 // Work is counted in samples of a table sent. Building a cycle costs about three times its length.
 const WORK_PER_SLICE = 24000;
 const WORK_PER_BUILT_SAMPLE = 3;
-// The top of the band at the lowest common rate; a fuller level falls back on this one.
-const LIKELY_TOP_HZ = 21000;
+// The engine does not know the kernel's rate. A new note fills these bands at 44.1 and 48 kHz.
+const LIKELY_TOPS_HZ = [21200, 23080];
 
 /**
  * Keeps the kernel's tables in step with the patch, a slice of work at a time, since it shares its
@@ -59,9 +59,13 @@ export function createTableBuilder({ send, defer }) {
     },
 
     /** Lets the table of a note that starts now jump the queue, within one slice's worth of work. */
-    hurry(hz, fmDepth) {
-      const level = levelWithin(highestHarmonic(LIKELY_TOP_HZ / hz, fmDepth), 0);
-      if (staleLevels.has(level) && work < WORK_PER_SLICE) build(level);
+    hurry(hz, height, params) {
+      if (staleLevels.size === 0) return;
+      for (const topHz of LIKELY_TOPS_HZ) {
+        const top = topHz / hz;
+        const level = levelWithin(highestHarmonic(top, fmDepth(params, height, top)), 0);
+        if (staleLevels.has(level) && work < WORK_PER_SLICE) build(level);
+      }
     },
   };
 }

@@ -33,10 +33,11 @@ export function cycleSpectrum(samples) {
   const size = samples.length;
   const bins = new Float64Array(2 * size);
   fftOfSize(size).realTransform(bins, samples);
-  // `|| 0`: one NaN among the samples would otherwise stay in every filter and echo for good.
+  // One NaN among the samples would stay in every filter and echo for good.
+  if (!Number.isFinite(bins[0])) return sawSpectrum();
   return spectrumOf(
     Math.min(HIGHEST_HARMONIC, size / 2 - 1),
-    (n) => (2 * bins[2 * n]) / size || 0,
-    (n) => (-2 * bins[2 * n + 1]) / size || 0
+    (n) => (2 * bins[2 * n]) / size,
+    (n) => (-2 * bins[2 * n + 1]) / size
   );
 }

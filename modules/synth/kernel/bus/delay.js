@@ -53,10 +53,12 @@ export function createDelay(sampleRate) {
       const isFading = fadeBlocksLeft > 0;
       const fadeStep = 1 / (fadeBlocks * frames);
       const returnStep = feedback.step;
-      const gainStep = mix.step;
+      const midStep = MID_GAIN * mix.step;
+      const sideStep = SIDE_GAIN * mix.step;
       let fade = fadeBlocksLeft / fadeBlocks;
       let returned = feedback.start;
-      let gain = mix.start;
+      let midGain = MID_GAIN * mix.start;
+      let sideGain = SIDE_GAIN * mix.start;
 
       for (let i = 0, at = head; i < frames; i++, at++) {
         let odd = line[(at - tap) & mask];
@@ -68,10 +70,11 @@ export function createDelay(sampleRate) {
         }
         even *= returned;
         line[at] = input[i] + returned * even;
-        mid[i] += MID_GAIN * gain * (odd + even);
-        side[i] += SIDE_GAIN * gain * (odd - even);
+        mid[i] += midGain * (odd + even);
+        side[i] += sideGain * (odd - even);
         returned += returnStep;
-        gain += gainStep;
+        midGain += midStep;
+        sideGain += sideStep;
       }
       head = (head + frames) & mask;
       if (isFading) fadeBlocksLeft--;

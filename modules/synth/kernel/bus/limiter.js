@@ -8,13 +8,15 @@ const RECOVERY_DB_PER_SECOND = 20;
 
 function limitChannel(signal, startGain, endGain) {
   const frames = BLOCK_FRAMES;
+  const top = THRESHOLD;
+  const bottom = -THRESHOLD;
   const room = CEILING - THRESHOLD;
   const step = (endGain - startGain) / frames;
   let gain = startGain;
   for (let i = 0; i < frames; i++) {
     const sample = signal[i] * gain;
-    if (sample > THRESHOLD || sample < -THRESHOLD) {
-      const knee = sample > 0 ? THRESHOLD : -THRESHOLD;
+    if (sample > top || sample < bottom) {
+      const knee = sample > 0 ? top : bottom;
       signal[i] = knee + room * Math.tanh((sample - knee) / room);
     } else {
       signal[i] = sample;

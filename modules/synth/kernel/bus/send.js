@@ -39,12 +39,12 @@ export function createSend(unit, mixKey, sampleRate) {
     gapFrames: () => (holdsSound ? unit.gapFrames() : 0),
 
     render(mid, side) {
-      if (mix.value === 0 && mix.target === 0) return empty();
+      if (mix.start + mix.value + mix.target === 0) return empty();
       if (!holdsSound) unit.settle();
       holdsSound = true;
       mix.advance();
       feed.advance();
-      unit.render(feed.step === 0 ? mid : fadedCopyOf(mid), mid, side, mix);
+      unit.render(feed.start * feed.value === 1 ? mid : fadedCopyOf(mid), mid, side, mix);
     },
   };
 }

@@ -12,19 +12,22 @@ import {
   VELOCITY,
 } from '../protocol';
 import { SHORTEST_FADE_MS } from './envelope';
+import { createOscillators } from './oscillators';
 import { createVoice, createVoicePlayer } from './voice';
 
 const POLYPHONY = 16;
 
-/** Keeps the sounding voices in step with the engine's note slots, and renders their sum. */
-export function createVoicePool(sampleRate, tables) {
-  const player = createVoicePlayer(sampleRate, tables);
+/** Keeps the sounding voices in step with the engine's note slots, and sums them in `out`. */
+export function createVoicePool(sampleRate, tables, out) {
+  const oscillators = createOscillators(out);
+  const player = createVoicePlayer(sampleRate, tables, oscillators);
   // Room for every slot to be new and every voice stolen, in each block that a stolen one fades for.
   const size = NOTE_SLOTS + POLYPHONY * (1 + blocksIn(SHORTEST_FADE_MS / 1000, sampleRate));
   // The first `count` are sounding.
   const voices = Array.from({ length: size }, createVoice);
   let count = 0;
   let newestSerial = 0;
+  let turn = 0;
 
   function free(index) {
     const voice = voices[index];
@@ -91,8 +94,11 @@ export function createVoicePool(sampleRate, tables) {
 
     isSounding: () => count > 0,
 
-    render(out) {
-      for (let i = count - 1; i >= 0; i--) if (!player.render(voices[i], out)) free(i);
+    render() {
+      out.fill(0);
+      turn = turn + 1 < count ? turn + 1 : 0;
+      for (let i = count - 1; i >= 0; i--) if (!player.render(voices[i], i === turn)) free(i);
+      oscillators.finish();
     },
 
     shed: () => cutOldest(RELEASED),

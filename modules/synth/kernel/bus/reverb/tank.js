@@ -28,7 +28,7 @@ export function createTank(sampleRate) {
       state.fill(0);
     },
 
-    /** Takes in `mid`, and replaces it and `side` with two unrelated mixes of the lines. */
+    /** Feeds `mid` to the lines, and adds two unrelated mixes of them to `mid` and `side`. */
     render(mid, side, startLevel, endLevel) {
       const { memory, ends } = ring;
       const frames = mid.length;
@@ -85,7 +85,7 @@ export function createTank(sampleRate) {
         memory[atG] = short1 + long1;
 
         mid[i] = level * (sumAB + gapEF + gapCD - sumGH);
-        side[i] = level * (sumCD - b + sumEF + gapGH);
+        side[i] = level * (side[i] - b + sumCD + sumEF + gapGH);
         level += levelStep;
       }
       state[0] = e;

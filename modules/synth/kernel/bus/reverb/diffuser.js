@@ -1,6 +1,6 @@
 import { createRing } from './ring';
 
-const ALLPASS_MS = [3.1, 7.3, 12.7, 21.1];
+const ALLPASS_MS = [3.1, 5.3, 8.9, 14.3];
 const SPREAD = 0.66;
 
 /** Four allpasses in a row, which smear each edge into a burst of echoes and colour nothing. */
@@ -8,14 +8,13 @@ export function createDiffuser(sampleRate) {
   const ring = createRing(ALLPASS_MS, sampleRate);
   return {
     clear: ring.clear,
-    render(signal) {
+    /** Replaces `mid` with the last allpass's output, and `side` with the echoes inside it. */
+    render(mid, side) {
       const { memory, ends } = ring;
-      const frames = signal.length;
+      const frames = mid.length;
+      const spread = SPREAD;
       const mask = memory.length - 1;
-      const endA = ends[0];
-      const endB = ends[1];
-      const endC = ends[2];
-      const endD = ends[3];
+      const { 0: endA, 1: endB, 2: endC, 3: endD } = ends;
       for (let i = 0, head = ring.advance(frames); i < frames; i++, head++) {
         const atA = (head - endA) & mask;
         const atB = (head - endB) & mask;
@@ -24,15 +23,16 @@ export function createDiffuser(sampleRate) {
         const b = memory[atB];
         const c = memory[atC];
         const d = memory[(head - endD) & mask];
-        const intoA = signal[i] + SPREAD * a;
-        const intoB = a + SPREAD * (b - intoA);
-        const intoC = b + SPREAD * (c - intoB);
-        const intoD = c + SPREAD * (d - intoC);
+        const intoA = mid[i] + spread * a;
+        const intoB = a + spread * (b - intoA);
+        const intoC = b + spread * (c - intoB);
+        const intoD = c + spread * (d - intoC);
         memory[head] = intoA;
         memory[atA] = intoB;
         memory[atB] = intoC;
         memory[atC] = intoD;
-        signal[i] = d - SPREAD * intoD;
+        mid[i] = d - spread * intoD;
+        side[i] = spread * intoD;
       }
     },
   };

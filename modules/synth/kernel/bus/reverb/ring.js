@@ -1,4 +1,4 @@
-import { powerOfTwoFrom } from '../block';
+import { powerOfTwoFrom } from '../../block';
 
 /**
  * Delay lines laid end to end in one circular `memory`. The first is written at the head, and line
