@@ -127,7 +127,7 @@ test('an edit survives an instant reload and a load, and can overwrite its prese
   await app.tap('control-temperament-53');
   await reopenWith(app);
   await app.tap('factory-preset-0');
-  await shows(app, 'last-unsaved', 'Your edits to Mine');
+  await shows(app, 'last-unsaved', 'Last unsaved sound');
   await shows(app, 'user-preset-0', '12 steps');
   await app.tap('last-unsaved');
   await app.tap('save-preset');

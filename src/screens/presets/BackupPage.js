@@ -50,7 +50,8 @@ export default function BackupPage({ onBack, onClose }) {
         {damagedCount > 0 && (
           <Section title="Damaged">
             <Label style={styles.words}>
-              {damagedCount} of your presets and waves cannot be read, and no backup holds them.
+              {damagedCount} of your presets and waves cannot be read, and will be left out of a
+              backup.
             </Label>
             <Button
               testID="delete-damaged"

@@ -1,4 +1,3 @@
-import History from 'lucide-react-native/icons/history';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,28 +5,30 @@ import WindowedList from '../../components/controls/WindowedList';
 import Label from '../../components/Label';
 import { COLOR, SPACE } from '../../constants/theme';
 import { useLibrary, useStoreValue } from '../../contexts';
-import { heightOf, keyOf, listRows, summaryOf } from './listRows';
+import LastUnsavedButton from './LastUnsavedButton';
+import ListHeading from './ListHeading';
+import { heightOf, keyOf, listRows } from './listRows';
 import PresetRow from './PresetRow';
-import SoundRow from './SoundRow';
 
 export default function PresetList({ query, onActions }) {
   const { presets, preferences } = useLibrary();
-  const { user, factory, lastUnsaved, loaded } = useStoreValue(presets);
+  const { user, factory, loaded } = useStoreValue(presets);
   const { keepLayout, keepTuning } = useStoreValue(preferences);
   const rows = useMemo(
-    () => listRows({ user, factory, lastUnsaved, loaded, query, keepLayout, keepTuning }),
-    [user, factory, lastUnsaved, loaded, query, keepLayout, keepTuning]
+    () => listRows({ user, factory, loaded, query, keepLayout, keepTuning }),
+    [user, factory, loaded, query, keepLayout, keepTuning]
   );
 
-  function renderRow({ kind, text, note, count, sound, preset, index }) {
+  function renderRow({ kind, text, note, count, preset, index }) {
     switch (kind) {
-      case 'heading':
+      case 'userHeading':
         return (
-          <View role="heading" aria-level={2} accessible style={[styles.line, styles.heading]}>
-            <Label kind="title">{text}</Label>
-            {count > 0 && <Label kind="value">{count}</Label>}
-          </View>
+          <ListHeading text={text} count={count}>
+            <LastUnsavedButton />
+          </ListHeading>
         );
+      case 'factoryHeading':
+        return <ListHeading text={text} count={count} />;
       case 'message':
         return (
           <View style={styles.line}>
@@ -42,16 +43,6 @@ export default function PresetList({ query, onActions }) {
               {text}
             </Label>
           </View>
-        );
-      case 'lastUnsaved':
-        return (
-          <SoundRow
-            testID="last-unsaved"
-            name="Last unsaved sound"
-            icon={History}
-            note={sound.presetId ? `Your edits to ${sound.name}` : summaryOf(sound.params)}
-            onPress={presets.loadLastUnsaved}
-          />
         );
       default:
         return (
@@ -75,11 +66,5 @@ export default function PresetList({ query, onActions }) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.sm },
   line: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.sm },
-  heading: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-start',
-    gap: SPACE.sm,
-  },
   remark: { color: COLOR.teal },
 });

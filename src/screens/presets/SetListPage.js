@@ -55,7 +55,7 @@ export default function SetListPage({ onBack, onClose }) {
             <EmptyState
               icon={Star}
               text="No starred presets yet"
-              note="Star some, and the top bar steps through those alone."
+              note="Star some for the top bar to step through."
             />
           )}
           <ReorderList

@@ -1,22 +1,17 @@
-import { PARAMETERS } from '../../constants/parameters';
 import { searchPresets } from '../../services/library/search';
 
-const HEIGHTS = { heading: 28, message: 44, remark: 22, lastUnsaved: 48, user: 48, factory: 60 };
+const HEIGHTS = {
+  userHeading: 44,
+  user: 48,
+  factoryHeading: 32,
+  factory: 60,
+  message: 40,
+  remark: 20,
+};
 
 export const heightOf = (row) => HEIGHTS[row.kind];
 
-export const keyOf = (row) => row.preset?.id ?? row.text ?? row.kind;
-
-const choiceLabel = (params, key) =>
-  PARAMETERS[key].options.find(({ value }) => value === params[key]).label;
-
-/** Stands in for the hint that a player's own preset lacks. */
-export const summaryOf = (params) =>
-  [
-    choiceLabel(params, 'wave'),
-    choiceLabel(params, 'polyMode'),
-    `${params.temperament} steps`,
-  ].join(' · ');
+export const keyOf = (row) => row.preset?.id ?? row.text;
 
 const NOTHING_SAVED = {
   kind: 'message',
@@ -31,12 +26,12 @@ const NOTHING_FOUND = {
 };
 
 const section = (text, kind, presets) => [
-  { kind: 'heading', text, count: presets.length },
+  { kind: `${kind}Heading`, text, count: presets.length },
   ...presets.map((preset, index) => ({ kind, preset, index })),
 ];
 
 /** The browser's rows: the player's own presets first, then the factory's. */
-export function listRows({ user, factory, lastUnsaved, loaded, query, keepLayout, keepTuning }) {
+export function listRows({ user, factory, loaded, query, keepLayout, keepTuning }) {
   if (!loaded) return [{ kind: 'message', text: 'Loading presets…' }];
   const sections = [
     section('My presets', 'user', searchPresets(user, query)),
@@ -49,7 +44,6 @@ export function listRows({ user, factory, lastUnsaved, loaded, query, keepLayout
   const kept = [keepLayout && 'layout', keepTuning && 'tuning'].filter(Boolean).join(' and ');
   return [
     kept && { kind: 'remark', text: `Presets load with your ${kept}` },
-    lastUnsaved && { kind: 'lastUnsaved', sound: lastUnsaved },
     ...sections[0],
     !user.length && NOTHING_SAVED,
     ...sections[1],
