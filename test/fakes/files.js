@@ -1,9 +1,22 @@
+import { strToU8 } from 'fflate';
+
 import { refusal } from '../../src/utils/refusal';
 import { createSignal } from '../../src/utils/signal';
 
+// Without Buffer, since this also runs on Hermes.
+function joined(chunks) {
+  const bytes = new Uint8Array(chunks.reduce((sum, chunk) => sum + chunk.length, 0));
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}
+
 /** A file as the backing hands it over. It counts the bytes read, and cannot be read once released. */
 export function incomingFile(name, content) {
-  const bytes = Buffer.from(content);
+  const bytes = typeof content === 'string' ? strToU8(content) : content;
   const file = {
     name,
     size: bytes.length,
@@ -41,8 +54,8 @@ export function createFakeFiles() {
     createWriter({ name, mimeType }) {
       const chunks = [];
       return {
-        write: async (bytes) => chunks.push(Buffer.from(bytes)),
-        share: () => fake.share({ name, mimeType, bytes: new Uint8Array(Buffer.concat(chunks)) }),
+        write: async (bytes) => chunks.push(new Uint8Array(bytes)),
+        share: () => fake.share({ name, mimeType, bytes: joined(chunks) }),
         discard: async () => fake.discarded.push(name),
       };
     },

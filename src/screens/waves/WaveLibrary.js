@@ -90,4 +90,4 @@ export default function WaveLibrary() {
   );
 }
 
-const styles = StyleSheet.create({ library: { gap: SPACE.xs } });
+const styles = StyleSheet.create({ library: { gap: SPACE.xs, paddingTop: SPACE.sm } });

@@ -1,0 +1,175 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { unzipSync, zipSync } from 'fflate';
+
+import { eventually, setUpStage } from '../support/browser';
+import { downloadFile, dropFiles, pickFile } from '../support/browser/files';
+import { centsBetween, partials } from '../support/measure';
+import { buildWav, cycleOf, largestError, noise, SAW, sineCycle } from '../support/waveFiles';
+
+const openApp = setUpStage();
+
+const A2_HZ = 110;
+const UNSUPPORTED = 'This file is not a supported waveform preset';
+
+// Three periods to the cycle, so it sounds a twelfth above the pad and cannot be mistaken.
+const third = { name: 'Third Harmonic.WAV', bytes: buildWav({ channels: [sineCycle(3)] }) };
+
+const see = (app, text) => app.page.getByText(text, { exact: true }).first().waitFor();
+const nameOffered = (app) => app.find('name-input').inputValue();
+
+async function confirm(app) {
+  await app.tap('confirm');
+  await app.find('confirm').waitFor({ state: 'detached' });
+}
+
+/** Holds the pad of A2, and checks which of its harmonics is the loudest. */
+async function expectLoudestHarmonic(app, harmonic) {
+  await app.fingers.down(1, await app.padPoint(5.5, 0.1));
+  await eventually(async () => {
+    const { left, sampleRate } = await app.ear.hear();
+    const [loudest] = partials(left, sampleRate);
+    expect(Math.abs(centsBetween(loudest.hz, harmonic * A2_HZ))).toBeLessThan(5);
+  });
+  await app.fingers.up(1);
+}
+
+const expectPreview = (app, shape) =>
+  eventually(async () => {
+    const line = await app.find('wave-preview').locator('path').getAttribute('d');
+    const ys = line.split('L').map((point) => Number(point.split(' ')[1]));
+    const [top, bottom] = [Math.min(...ys), Math.max(...ys)];
+    const levels = ys.map((y) => 1 - (2 * (y - top)) / (bottom - top));
+    expect(largestError(levels, cycleOf(shape, ys.length))).toBeLessThan(0.02);
+  });
+
+const sineOf = (harmonic) => (phase) => Math.sin(2 * Math.PI * harmonic * phase);
+
+async function appWithSavedSound(name) {
+  const app = await openApp();
+  await app.tap('open-presets');
+  await pickFile(app, 'import-file', third);
+  await confirm(app);
+  await app.tap('save-preset');
+  await app.find('name-input').fill(name);
+  await confirm(app);
+  return app;
+}
+
+test('check 8: waveform import', async () => {
+  const app = await openApp();
+  await app.tap('open-presets');
+  await expectLoudestHarmonic(app, 1);
+
+  await pickFile(app, 'import-file', third);
+  expect(await nameOffered(app)).toBe('Third Harmonic');
+  await expectPreview(app, sineOf(3));
+  await confirm(app);
+  await expectLoudestHarmonic(app, 3);
+
+  await pickFile(app, 'import-file', { name: 'corrupt.wav', bytes: noise(4140) });
+  await see(app, UNSUPPORTED);
+  const cello = buildWav({ channels: [SAW.slice(0, 600)] });
+  await pickFile(app, 'import-file', { name: 'cello.wav', bytes: cello });
+  await see(app, 'It holds 600 samples; a waveform needs 2048');
+
+  await app.restart();
+  await expectLoudestHarmonic(app, 3);
+});
+
+test('dropped files are offered in turn, with a choice among the waves of a zip', async () => {
+  const app = await openApp();
+  const folder = mkdtempSync(path.join(tmpdir(), 'quartal-drop-'));
+  const pack = path.join(folder, 'pack.zip');
+  const fifth = buildWav({ channels: [sineCycle(5)], bits: 32, float: true });
+  writeFileSync(pack, zipSync({ 'Pack/A.wav': third.bytes, 'Pack/Fifth.wav': fifth }));
+  try {
+    await dropFiles(app, [require.resolve('../fixtures/files/version-1.quartal'), pack]);
+    expect(await nameOffered(app)).toBe('Flûte 🎶');
+    await app.tap('cancel');
+    await app.tap('zip-wave-1');
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+  await expectPreview(app, sineOf(5));
+  expect(await nameOffered(app)).toBe('Fifth');
+  await confirm(app);
+  await expectLoudestHarmonic(app, 5);
+});
+
+test('waves are tried, chosen, renamed and deleted in the Sound tab', async () => {
+  const app = await openApp();
+  const wave = (name, checked) => app.page.getByRole('radio', { name, checked });
+  await app.openTab('sound');
+  await pickFile(app, 'import-wave', third);
+  await confirm(app);
+  await app.tap('example-wave');
+  await wave('Open Vowel', true).waitFor();
+
+  await app.tap('wave-1-rename');
+  await app.find('name-input').fill('Twelfth');
+  await confirm(app);
+  await app.tap(wave('Twelfth', false));
+  await expectLoudestHarmonic(app, 3);
+
+  await app.tap('wave-1-delete');
+  await confirm(app);
+  await see(app, 'It plays saw instead.');
+  await expectLoudestHarmonic(app, 1);
+});
+
+test('a shared preset brings its wave to another browser', async () => {
+  const sender = await appWithSavedSound('AC/DC: Lead?');
+  await sender.tap('user-preset-0-actions');
+  const file = await downloadFile(sender, 'share-preset');
+  expect(file.name).toBe('AC DC Lead.quartal');
+
+  const receiver = await openApp();
+  await receiver.tap('open-presets');
+  await pickFile(receiver, 'import-file', file);
+  expect(await nameOffered(receiver)).toBe('AC/DC: Lead?');
+  await confirm(receiver);
+  expect(await receiver.find('user-preset-0').innerText()).toContain('AC/DC: Lead?');
+  await expectLoudestHarmonic(receiver, 3);
+});
+
+test('a backup restored into an empty browser is equal', async () => {
+  async function backUp(app) {
+    await app.tap('open-presets');
+    await app.tap('open-backup');
+    const file = await downloadFile(app, 'back-up');
+    const [take, { createdAt, ...contents }] = Object.values(unzipSync(file.bytes)).map((bytes) =>
+      JSON.parse(Buffer.from(bytes))
+    );
+    return { file, held: { take, ...contents } };
+  }
+
+  const old = await appWithSavedSound('Ney');
+  await old.tap('user-preset-0-star');
+  await old.openTab('audio');
+  await old.tap('control-monoOut');
+  for (const target of ['open-performance', 'edit-performance', 'pick-wave', 'record']) {
+    await old.tap(target);
+  }
+  await expectLoudestHarmonic(old, 3);
+  await old.tap('record');
+  const { file, held } = await backUp(old);
+  expect(held).toMatchObject({
+    presets: [{ name: 'Ney' }],
+    waves: [{ name: 'Third Harmonic' }],
+    stars: [held.presets[0].id],
+    performance: ['wave'],
+    settings: { audio: { monoOut: true } },
+    recordings: [{ name: 'Recording 1' }],
+    take: { events: expect.arrayContaining([expect.objectContaining({ type: 'down' })]) },
+  });
+
+  const fresh = await openApp();
+  await fresh.tap('open-presets');
+  await fresh.tap('open-backup');
+  await pickFile(fresh, 'restore', file);
+  await confirm(fresh);
+  await fresh.restart();
+  expect((await backUp(fresh)).held).toEqual(held);
+});
