@@ -26,7 +26,7 @@ export default function PlayScreen() {
   }
 
   const safeArea = {
-    paddingTop: insets.top + 2,
+    paddingTop: insets.top,
     paddingBottom: Math.max(insets.bottom, SPACE.xs),
     paddingLeft: Math.max(insets.left, SPACE.sm),
     paddingRight: Math.max(insets.right, SPACE.sm),

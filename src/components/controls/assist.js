@@ -15,3 +15,5 @@ export const stepProps = (step) => ({
 
 /** Phones take only whole numbers as a range, so the text carries the value. */
 export const valueProps = ({ text }) => ({ 'aria-valuetext': text });
+
+export const SURFACE_PROPS = { accessible: true };

@@ -26,3 +26,6 @@ export const valueProps = ({ min, max, now, text }) => ({
   'aria-valuenow': now,
   'aria-valuetext': text,
 });
+
+// A browser hands a touch that lands on nothing clickable to the nearest button.
+export const SURFACE_PROPS = { onClick() {} };

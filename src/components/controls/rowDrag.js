@@ -23,14 +23,18 @@ export function createRowDrag({ area, onTravel, onDrop }) {
   const stop = () => cancelAnimationFrame(frame);
   const gesture = Gesture.Pan()
     .runOnJS(true)
-    .minDistance(1)
+    // It claims the finger as it lands: a quick first move would otherwise scroll the list.
+    .minDistance(0)
     .onBegin((event) => {
       startY = fingerY = event.absoluteY;
       area.measureInWindow((x, top, width, height) => {
         view = { top, bottom: top + height };
       });
     })
-    .onStart(scrollAtEdge)
+    .onStart(() => {
+      onTravel(0);
+      scrollAtEdge();
+    })
     .onUpdate((event) => {
       fingerY = event.absoluteY;
       onTravel(fingerY - startY);

@@ -13,6 +13,7 @@ import ManualTab from '../manual/ManualTab';
 import AudioTab from './AudioTab';
 import EffectsTab from './EffectsTab';
 import MidiTab from './MidiTab';
+import SaveButton from './SaveButton';
 import SoundTab from './SoundTab';
 import SurfaceTab from './SurfaceTab';
 import TabBar from './TabBar';
@@ -40,7 +41,13 @@ export default function MainMenu({ tab, onTab, onClose }) {
   }, [navigation, tab]);
 
   return (
-    <Panel title={TAB_TITLES[tab]} label="Main menu" testID="menu" onClose={onClose}>
+    <Panel
+      title={TAB_TITLES[tab]}
+      label="Main menu"
+      testID="menu"
+      actions={<SaveButton />}
+      onClose={onClose}
+    >
       <NavigationContainer
         ref={navigation}
         theme={THEME}

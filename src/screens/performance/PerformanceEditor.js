@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../components/controls/Button';
 import ReorderList from '../../components/controls/ReorderList';
 import ScrollArea from '../../components/controls/ScrollArea';
 import Label from '../../components/Label';
 import EmptyState from '../../components/layout/EmptyState';
+import HeaderButton from '../../components/layout/HeaderButton';
 import Panel from '../../components/layout/Panel';
 import { PARAMETER_SECTIONS, PARAMETERS } from '../../constants/parameters';
 import { COLOR, RADIUS, SPACE } from '../../constants/theme';
@@ -19,15 +19,7 @@ const labelOf = (item) => PARAMETERS[item.paramKey].label;
 export default function PerformanceEditor({ onDone, onClose }) {
   const { performanceList } = useLibrary();
   const items = useStoreValue(performanceList, (state) => state.items);
-  const done = (
-    <Button
-      title="Done"
-      testID="done-editing"
-      tone="active"
-      onPress={onDone}
-      faceStyle={styles.done}
-    />
-  );
+  const done = <HeaderButton title="Done" testID="done-editing" tone="active" onPress={onDone} />;
 
   return (
     <Panel
@@ -83,7 +75,6 @@ export default function PerformanceEditor({ onDone, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  done: { minHeight: 30 },
   columns: { flex: 1, flexDirection: 'row' },
   column: { flexGrow: 1, flexBasis: 0 },
   list: { paddingRight: SPACE.xs },

@@ -1,9 +1,9 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { StyleSheet } from 'react-native';
 
-import Button from '../../components/controls/Button';
 import ScrollArea from '../../components/controls/ScrollArea';
 import EmptyState from '../../components/layout/EmptyState';
+import HeaderButton from '../../components/layout/HeaderButton';
 import Panel from '../../components/layout/Panel';
 import ParamControl from '../../components/ParamControl';
 import { useLibrary, useStoreValue } from '../../contexts';
@@ -12,13 +12,12 @@ import { EMPTY_MENU_TEXT } from './words';
 export default function PerformanceOverlay({ onEdit, onClose }) {
   const items = useStoreValue(useLibrary().performanceList, (state) => state.items);
   const edit = (
-    <Button
+    <HeaderButton
       title="Edit"
       label="Edit the performance menu"
       testID="edit-performance"
       tone={items.length ? 'plain' : 'active'}
       onPress={onEdit}
-      faceStyle={styles.edit}
     />
   );
 
@@ -38,6 +37,5 @@ export default function PerformanceOverlay({ onEdit, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  edit: { minHeight: 30, marginLeft: -4 },
   list: { paddingHorizontal: 12 },
 });

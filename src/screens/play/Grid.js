@@ -2,6 +2,7 @@ import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { SURFACE_PROPS } from '../../components/controls/assist';
 import { useMeasuredSize } from '../../components/hooks/useMeasuredSize';
 import { useAudio, useDevice, useInstrument, useParams, usePatch } from '../../contexts';
 import { connectKeyboard } from '../../services/play/keyboard';
@@ -37,15 +38,13 @@ export default function Grid() {
 
   return (
     <GestureDetector gesture={gesture}>
-      <View style={styles.reach}>
-        <View
-          testID="grid"
-          accessible
-          role="application"
-          aria-label={`Playing surface, ${rows} rows of ${columns} pads`}
-          onLayout={onLayout}
-          style={styles.grid}
-        >
+      <View
+        role="application"
+        aria-label={`Playing surface, ${rows} rows of ${columns} pads`}
+        style={styles.reach}
+        {...SURFACE_PROPS}
+      >
+        <View testID="grid" onLayout={onLayout} style={styles.grid}>
           {size.width > 0 && <Pads pads={pads} metrics={metrics} />}
           <Lights pads={pads} metrics={metrics} />
         </View>

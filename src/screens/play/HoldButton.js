@@ -1,5 +1,5 @@
-import Button from '../../components/controls/Button';
 import { useInstrument, useNotices, useStoreValue } from '../../contexts';
+import BarButton from './BarButton';
 
 export default function HoldButton() {
   const instrument = useInstrument();
@@ -14,7 +14,7 @@ export default function HoldButton() {
   }
 
   return (
-    <Button
+    <BarButton
       title="Hold"
       testID="hold"
       role="switch"

@@ -7,15 +7,15 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import Button from '../../components/controls/Button';
 import { COLOR } from '../../constants/theme';
 import { useMidi, useStoreValue } from '../../contexts';
 import { systemClock } from '../../services/device/clock';
+import BarButton from './BarButton';
 
 const BLINK_MS = 180;
 
 /** Opens the MIDI tab. Its light is on while a destination is connected, and blinks with traffic. */
-export default function MidiButton({ onPress }) {
+export default function MidiButton({ counted, onPress }) {
   const midi = useMidi();
   const count = useStoreValue(midi, (state) => state.connectedCount);
   const scale = useSharedValue(1);
@@ -34,20 +34,18 @@ export default function MidiButton({ onPress }) {
   }, [midi, scale]);
 
   return (
-    <Button
-      title={count ? `MIDI ${count}` : 'MIDI'}
+    <BarButton
+      title={counted && count ? `MIDI ${count}` : 'MIDI'}
       label={`MIDI: ${count || 'none'} connected`}
       testID="open-midi"
       onPress={onPress}
-      faceStyle={styles.face}
     >
       <Animated.View testID="midi-led" style={[styles.led, count > 0 && styles.on, blink]} />
-    </Button>
+    </BarButton>
   );
 }
 
 const styles = StyleSheet.create({
-  face: { paddingHorizontal: 10 },
   led: { width: 8, height: 8, borderRadius: 4, borderWidth: 1, borderColor: COLOR.quiet },
   on: { borderColor: COLOR.led, backgroundColor: COLOR.led, boxShadow: `0 0 6px ${COLOR.led}` },
 });

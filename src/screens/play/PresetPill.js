@@ -7,6 +7,7 @@ import Tappable from '../../components/controls/Tappable';
 import Label from '../../components/Label';
 import { COLOR, FONT, RADIUS } from '../../constants/theme';
 import { useAudio, useLibrary, usePatch, useStoreValue } from '../../contexts';
+import { BAR_HEADROOM } from './BarButton';
 
 const AUDIO_WORDS = { locked: 'Tap to start', interrupted: 'Tap to resume', failed: 'No sound' };
 
@@ -26,13 +27,14 @@ export default function PresetPill({ open, onPress }) {
         label="Previous preset"
         testID="previous-preset"
         onPress={() => presets.step(-1)}
+        style={styles.target}
       />
       <Tappable
         testID="open-presets"
         label={`Presets: ${name}${dirty ? ', edited' : ''}`}
         aria-expanded={open}
         onPress={onPress}
-        style={styles.middle}
+        style={[styles.target, styles.middle]}
       >
         <View style={styles.line}>
           <Label numberOfLines={1} style={styles.name}>
@@ -51,6 +53,7 @@ export default function PresetPill({ open, onPress }) {
         label="Next preset"
         testID="next-preset"
         onPress={() => presets.step(1)}
+        style={styles.target}
       />
     </View>
   );
@@ -60,8 +63,8 @@ const styles = StyleSheet.create({
   pill: { flex: 1, maxWidth: 440, flexDirection: 'row', marginHorizontal: 'auto' },
   glass: {
     position: 'absolute',
-    top: 3,
-    bottom: 3,
+    top: BAR_HEADROOM,
+    bottom: 0,
     left: 0,
     right: 0,
     borderRadius: RADIUS.lg,
@@ -70,6 +73,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLOR.glass,
   },
   open: { borderColor: COLOR.activeEdge },
+  target: { paddingTop: BAR_HEADROOM },
   middle: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: {

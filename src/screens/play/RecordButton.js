@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Button from '../../components/controls/Button';
 import { COLOR } from '../../constants/theme';
 import { useRecordings, useStoreValue } from '../../contexts';
 import { systemClock } from '../../services/device/clock';
 import { formatDuration } from '../../utils/duration';
+import BarButton from './BarButton';
 
 export default function RecordButton({ timed }) {
   const recordings = useRecordings();
@@ -26,7 +26,7 @@ export default function RecordButton({ timed }) {
   }, [recording, recordings]);
 
   return (
-    <Button
+    <BarButton
       testID="record"
       title={recording && timed ? formatDuration(seconds) : undefined}
       label={recording ? 'Stop recording' : 'Record'}
@@ -35,7 +35,7 @@ export default function RecordButton({ timed }) {
       titleStyle={styles.time}
     >
       <View style={[styles.mark, !recording && styles.round]} />
-    </Button>
+    </BarButton>
   );
 }
 

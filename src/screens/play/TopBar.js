@@ -2,9 +2,9 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import Button from '../../components/controls/Button';
 import { useScreenSize } from '../../components/hooks/useScreenSize';
 import { useInstrument } from '../../contexts';
+import BarButton from './BarButton';
 import HoldButton from './HoldButton';
 import MidiButton from './MidiButton';
 import PresetPill from './PresetPill';
@@ -28,8 +28,8 @@ export default function TopBar({ panel, onToggle, onOpenMidi }) {
     <GestureHandlerRootView style={styles.bar}>
       {twoRows && <View style={styles.row}>{pill}</View>}
       <View style={styles.row}>
-        <Button title="Menu" {...opens('menu')} />
-        <Button
+        <BarButton title="Menu" {...opens('menu')} />
+        <BarButton
           label="Performance"
           {...(width < WIDTH_FOR_ALL_WORDS
             ? { icon: SlidersHorizontal }
@@ -39,8 +39,8 @@ export default function TopBar({ panel, onToggle, onOpenMidi }) {
         <HoldButton />
         {!twoRows && <View style={styles.middle}>{pill}</View>}
         <RecordButton timed={!twoRows} />
-        <MidiButton onPress={onOpenMidi} />
-        <Button
+        <MidiButton counted={!twoRows} onPress={onOpenMidi} />
+        <BarButton
           title="Panic"
           label="Panic: stop all sound"
           testID="panic"
@@ -53,6 +53,6 @@ export default function TopBar({ panel, onToggle, onOpenMidi }) {
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 4 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 5 },
   middle: { flex: 1, flexDirection: 'row', justifyContent: 'center', paddingHorizontal: 2 },
 });

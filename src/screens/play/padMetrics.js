@@ -4,7 +4,7 @@ import { clamp } from '../../utils/numbers';
 export const PAD_GAP = 4;
 
 /** The strip under the top bar, which plays the top row. */
-export const TOP_GAP = 2;
+export const TOP_GAP = 4;
 
 const SMALLEST_TEXT = 11;
 

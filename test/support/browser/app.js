@@ -69,8 +69,8 @@ function createPlayer(page, fingers) {
  * Serves the built app, or `folder`, and starts a browser. With `locked`, audio waits for a tap, as
  * it does on a first visit.
  */
-export async function startStage({ folder, locked = false, args = [] } = {}) {
-  const server = await serve(folder);
+export async function startStage({ folder, headers, locked = false, args = [] } = {}) {
+  const server = await serve(folder, headers);
   const policy = locked ? 'document-user-activation-required' : 'no-user-gesture-required';
   const browser = await launchChromium([`--autoplay-policy=${policy}`, ...args]);
 
