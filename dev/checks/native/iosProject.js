@@ -42,6 +42,8 @@ export function checkIosProject(root) {
   assert.deepEqual(permissions, ['NSLocalNetworkUsageDescription']);
   assert.equal(info.CFBundleShortVersionString, version);
   assert.equal(info.RCTAsyncStorageExcludeFromBackup, false);
+  // An app built with Xcode 27 stops at launch unless it adopts the scene life cycle.
+  assert.ok(info.UIApplicationSceneManifest, 'The scene manifest is missing');
   assert.equal(info.UIRequiresFullScreen, true);
   assert.doesNotMatch(read('Quartal/Info.plist'), /Portrait/);
 
