@@ -7,6 +7,8 @@ const WORK_PER_SLICE = 24000;
 const WORK_PER_BUILT_SAMPLE = 3;
 // The engine does not know the kernel's rate. A new note fills these bands at 44.1 and 48 kHz.
 const LIKELY_TOPS_HZ = [21200, 23080];
+// A fuller table would hold a note up for too long. Below B1, the top harmonics follow in their turn.
+const HURRIED_HARMONICS = 256;
 
 /**
  * Keeps the kernel's tables in step with the patch, a slice of work at a time, since it shares its
@@ -22,16 +24,17 @@ export function createTableBuilder({ send, defer }) {
 
   const countBuilt = (cycle) => (work += WORK_PER_BUILT_SAMPLE * cycle.length);
 
-  function build(level) {
+  function build(level, limit = Infinity) {
+    const harmonics = LEVEL_HARMONICS[level];
     const { wave, octaveHarmonic, fifthHarmonic } = recipe;
     const { samples, cycles } = mixTable(
-      (limit) => wave.cycleWithin(limit, countBuilt),
-      LEVEL_HARMONICS[level],
+      (highest) => wave.cycleWithin(highest, countBuilt),
+      Math.min(harmonics, limit),
       octaveHarmonic,
       fifthHarmonic
     );
     work += samples.length;
-    staleLevels.delete(level);
+    if (harmonics <= limit) staleLevels.delete(level);
     send(TABLE_CHANNELS[level], { samples, cycles, startCycles: wave.startCycles });
   }
 
@@ -64,7 +67,7 @@ export function createTableBuilder({ send, defer }) {
       for (const topHz of LIKELY_TOPS_HZ) {
         const top = topHz / hz;
         const level = levelWithin(highestHarmonic(top, fmDepth(params, height, top)), 0);
-        if (staleLevels.has(level) && work < WORK_PER_SLICE) build(level);
+        if (staleLevels.has(level) && work < WORK_PER_SLICE) build(level, HURRIED_HARMONICS);
       }
     },
   };
