@@ -11,7 +11,7 @@ import IconButton from '../../components/controls/IconButton';
 import Tappable from '../../components/controls/Tappable';
 import Label from '../../components/Label';
 import { COLOR, RADIUS, SPACE } from '../../constants/theme';
-import { useRecordings, useStoreValue } from '../../contexts';
+import { useAudio, useRecordings, useStoreValue } from '../../contexts';
 import { formatDuration } from '../../utils/duration';
 
 const HEAD_HEIGHT = 52;
@@ -30,6 +30,7 @@ export const rowHeight = (item, open) =>
 /** One recording. The open one shows what can be done with it. */
 export default function RecordingRow({ item, testID, open, onOpen, onRename, onDelete }) {
   const { id, name } = item;
+  const audio = useAudio();
   const recordings = useRecordings();
   const isRecording = useStoreValue(recordings, (state) => state.recording);
   const isExporting = useStoreValue(recordings, (state) => state.exporting !== null);
@@ -41,6 +42,11 @@ export default function RecordingRow({ item, testID, open, onOpen, onRename, onD
   const date = new Date(item.createdAt).toLocaleString(undefined, DATE_STYLE);
   const summary = `${length} · ${item.unsaved ? 'Not saved' : date}`;
 
+  function play() {
+    audio.wake();
+    recordings.play(id);
+  }
+
   return (
     <View style={[styles.card, open && styles.open]}>
       <View style={styles.head}>
@@ -51,7 +57,7 @@ export default function RecordingRow({ item, testID, open, onOpen, onRename, onD
           label={`${isPlaying ? 'Stop' : 'Play'} ${name}`}
           testID={`${testID}-play`}
           disabled={isRecording}
-          onPress={isPlaying ? recordings.stopPlayback : () => recordings.play(id)}
+          onPress={isPlaying ? recordings.stopPlayback : play}
         />
         <Tappable
           label={`${name}, ${summary}`}

@@ -39,7 +39,7 @@ export default function RecordingsPanel({ onClose }) {
         <EmptyState
           icon={CircleDot}
           text="No recordings yet"
-          note={`Press Record in the top bar, play for up to ${MAX_RECORDING_SECONDS / 60} minutes, and press it again.`}
+          note={`Press the red dot in the top bar, play for up to ${MAX_RECORDING_SECONDS / 60} minutes, and press it again.`}
         />
       ) : (
         <WindowedList

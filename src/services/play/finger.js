@@ -46,6 +46,7 @@ export function createFinger(id, layout, x, row, nowMs) {
     lowUnit: 0,
     highUnit: 0,
     snappedAtMs: nowMs,
+    movedAtMs: -Infinity,
     moves: 0,
     trailSteps: [step],
     trailMs: [-Infinity],
@@ -107,11 +108,11 @@ export function slideFinger(finger, x, nowMs, retention) {
   finger.playedStep += step - finger.touchStep;
   finger.touchStep = step;
   finger.x = x;
+  finger.movedAtMs = nowMs;
   followBorders(finger, nowMs);
 }
 
 /** Whether the finger is in tune, and would stay so if it rested. */
 export const isSettled = (finger) =>
   finger.playedStep === finger.targetStep &&
-  (overshoot(finger, finger.touchStep) <= 0 ||
-    finger.snappedAtMs - finger.trailMs[finger.moves % TRAIL_LENGTH] >= AVERAGE_MS);
+  (overshoot(finger, finger.touchStep) <= 0 || finger.snappedAtMs - finger.movedAtMs >= AVERAGE_MS);

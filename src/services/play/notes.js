@@ -55,7 +55,9 @@ export function createNotes({ clock, stream, params: initialParams }) {
     cancelTick = null;
     const nowMs = clock.now();
     for (let i = 0; i < held.length; i++) {
-      snapFinger(held[i].finger, nowMs, retention);
+      const { finger } = held[i];
+      // Each move applies snap too, so a finger in motion needs no second update.
+      if (nowMs - finger.movedAtMs >= SNAP_TICK_MS) snapFinger(finger, nowMs, retention);
       update(held[i]);
     }
   }

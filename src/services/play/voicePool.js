@@ -1,4 +1,4 @@
-export const MAX_VOICES = 16;
+const MAX_VOICES = 16;
 
 // Shared by all pools, as a playback's voices reach the same engine and encoder as the player's.
 let lastVoiceId = 0;

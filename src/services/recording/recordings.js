@@ -2,6 +2,7 @@ import { strToU8 } from 'fflate';
 
 import { MEGABYTE } from '../../constants/limits';
 import { MAX_RECORDING_BYTES, MAX_RECORDING_SECONDS } from '../../constants/takes';
+import { createPacer } from '../../utils/pacer';
 import { createSignal } from '../../utils/signal';
 import { createStore } from '../../utils/store';
 import { readTakeFile } from '../takes/readTake';
@@ -131,8 +132,10 @@ export function createRecordings(parts) {
     async restore({ id, name, createdAt }, bytes) {
       await archive.load();
       if (getState().items.some((item) => item.id === id)) return false;
-      const take = readTakeFile(bytes);
-      return archive.add({ id, name, createdAt, seconds: take.seconds }, logOfTake(take));
+      const pace = createPacer(clock);
+      const take = await readTakeFile(bytes, pace);
+      const log = await logOfTake(take, pace);
+      return archive.add({ id, name, createdAt, seconds: take.seconds }, log);
     },
   };
 }

@@ -10,13 +10,22 @@ import { refusal } from '../../utils/refusal';
 
 export const EVENTS_PER_LINE = 128;
 
+const DAMAGED = 'This recording is damaged';
+
 export const toLine = (value) => `${JSON.stringify(value)}\n`;
 
 export const headLine = ({ sampleRate, params, waveform }) =>
   toLine({ version: TAKE_VERSION, sampleRate, params, waveform });
 
-export const logOfTake = (take) =>
-  headLine(take) + inBatches(take.events, EVENTS_PER_LINE).map(toLine).join('');
+/** Awaits `pace` after each line. */
+export async function logOfTake(take, pace) {
+  const lines = [headLine(take)];
+  for (const events of inBatches(take.events, EVENTS_PER_LINE)) {
+    lines.push(toLine(events));
+    await pace?.();
+  }
+  return lines.join('');
+}
 
 // What follows the last line break is a write that was cut short.
 function* wholeLines(log) {
@@ -29,8 +38,14 @@ function parseLine(line) {
   try {
     return JSON.parse(line);
   } catch {
-    throw refusal('This recording is damaged');
+    throw refusal(DAMAGED);
   }
+}
+
+function parseHead(line) {
+  const head = parseLine(line);
+  if (head?.version === TAKE_VERSION) return head;
+  throw refusal(head?.version > TAKE_VERSION ? 'This recording needs a newer Quartal' : DAMAGED);
 }
 
 function* eventsIn(lines) {
@@ -40,13 +55,13 @@ function* eventsIn(lines) {
 /** A take whose events are parsed as they are reached, and can be played once. */
 export function takeOfLog(log, seconds) {
   const lines = wholeLines(log);
-  const head = parseLine(lines.next().value);
+  const head = parseHead(lines.next().value);
   return { ...head, seconds, params: readParams(head.params).params, events: eventsIn(lines) };
 }
 
 /** The same take as the text of a take file. */
 export function fileTextOfLog(log, seconds) {
   const [head, ...lists] = wholeLines(log);
-  const settings = JSON.stringify({ ...parseLine(head), seconds }).slice(1, -1);
+  const settings = JSON.stringify({ ...parseHead(head), seconds }).slice(1, -1);
   return `{${settings},"events":[\n${lists.map((list) => list.slice(1, -1)).join(',\n')}\n]}\n`;
 }

@@ -17,6 +17,8 @@ import { refusal } from '../../utils/refusal';
 import { waveFromText, waveToText } from '../../utils/waveText';
 
 const NOT_A_TAKE = 'This is not a valid take';
+const FIRST_FAULT = { abortEarly: true };
+const EVENTS_PER_STEP = 256;
 
 // Far past any screen's edge, and small enough that every pitch stays finite.
 const MAX_PADS = 1000;
@@ -142,7 +144,7 @@ const TAKE = v.pipe(
     monoOut: v.nullish(flag, false),
     params: v.nullish(wholeParams, {}),
     waveform: v.optional(waveform, null),
-    events: v.array(event, 'must be a list'),
+    events: v.custom(Array.isArray, 'must be a list'),
   })
 );
 
@@ -152,24 +154,38 @@ function describeValue(value) {
   return isObject(value) ? 'an object' : String(value);
 }
 
-function describeIssue(issue) {
-  const place = v.getDotPath(issue)?.replace(/\.(\d+)/, '[$1]') ?? 'It';
+function describeIssue(issue, within) {
+  const place = [within, v.getDotPath(issue)].filter(Boolean).join('.') || 'It';
   if (issue.type === 'raw_check') return `${place}.${issue.message}`;
   if (issue.input === undefined) return `${place} is missing`;
   return `${place} ${issue.message}, not ${describeValue(issue.input)}`;
 }
 
-/** A whole, valid take with its events in order, or a refusal that names the first fault. */
-export function readTake(raw) {
+function parse(schema, raw, eventIndex) {
+  const { success, output, issues } = v.safeParse(schema, raw, FIRST_FAULT);
+  if (success) return output;
+  throw refusal(NOT_A_TAKE, describeIssue(issues[0], eventIndex >= 0 && `events[${eventIndex}]`));
+}
+
+/** Yields the take as it grows. It is whole at the last step. */
+function* readInSteps(raw) {
   if (typeof raw?.version === 'number' && raw.version > TAKE_VERSION) {
     throw refusal(NOT_A_TAKE, `It is of version ${raw.version}, which needs a newer Quartal`);
   }
-  const { success, output: take, issues } = v.safeParse(TAKE, raw, { abortEarly: true });
-  if (!success) throw refusal(NOT_A_TAKE, describeIssue(issues[0]));
+  const take = { ...parse(TAKE, raw), events: [] };
   const { events } = take;
-  if (events.some(({ t }, index) => t < events[index - 1]?.t)) events.sort((a, b) => a.t - b.t);
-  return take;
+  let inOrder = true;
+  for (let index = 0; index < raw.events.length; index++) {
+    events.push(parse(event, raw.events[index], index));
+    if (index > 0 && events[index].t < events[index - 1].t) inOrder = false;
+    if (events.length % EVENTS_PER_STEP === 0) yield take;
+  }
+  if (!inOrder) events.sort((a, b) => a.t - b.t);
+  yield take;
 }
+
+/** A whole, valid take with its events in order, or a refusal that names the first fault. */
+export const readTake = (raw) => [...readInSteps(raw)].pop();
 
 /** Lets a caller refuse a file before reading it. */
 export function checkTakeSize(byteCount) {
@@ -177,7 +193,10 @@ export function checkTakeSize(byteCount) {
   throw refusal(NOT_A_TAKE, `It is larger than the limit of ${MAX_TAKE_BYTES / MEGABYTE} MB`);
 }
 
-export function readTakeFile(bytes) {
+/** Reads a take from a file, and awaits `pace` between the steps of a long one. */
+export async function readTakeFile(bytes, pace) {
   checkTakeSize(bytes.length);
-  return readTake(parseJsonFile(bytes, NOT_A_TAKE));
+  let take;
+  for (take of readInSteps(parseJsonFile(bytes, NOT_A_TAKE))) await pace?.();
+  return take;
 }

@@ -40,7 +40,7 @@ test('a recording repeats every pitch, whatever was held, latched or set when it
     });
 
     const replay = createVoiceLedger();
-    const take = readTakeFile(await studio.recordings.readFile(id));
+    const take = await readTakeFile(await studio.recordings.readFile(id));
     const player = createTakePlayer({ take, listener: replay.listener });
     for (const [seconds, notes] of moments) {
       player.playUntil(seconds);

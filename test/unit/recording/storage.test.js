@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { MAX_RECORDING_BYTES, MAX_TAKE_BYTES } from '../../../src/constants/takes';
 import { createFakeTakeStore } from '../../fakes/takeStore';
 import { openStudio } from '../../support/studio';
 
@@ -59,6 +60,17 @@ test('at ten minutes recording stops, says so and keeps all of it', async () => 
   await studio.play(item.id);
   studio.wait(599900);
   expect(studio.notes()).toEqual([64]);
+});
+
+test('recording stops at its limit of size too', async () => {
+  const studio = await openStudio();
+  const hugeId = 'x'.repeat(100000);
+  studio.recordings.start();
+  for (let count = 0; count < 1100; count++) studio.up(hugeId);
+  expect(studio.told()).toEqual([expect.stringContaining('limit of 96 MB')]);
+  const { length } = await studio.recordings.readFile(studio.items()[0].id);
+  expect(length).toBeGreaterThan(MAX_RECORDING_BYTES);
+  expect(length).toBeLessThan(MAX_TAKE_BYTES);
 });
 
 test('an app that is killed while recording has lost only the last seconds', async () => {

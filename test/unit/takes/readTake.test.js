@@ -29,7 +29,7 @@ test('missing params take their defaults, and wild ones are clamped', () => {
   });
 });
 
-test('a take as people type it is the same as a clean one', () => {
+test('a take as people type it is the same as a clean one', async () => {
   const typed = {
     title: 'Unknown keys are ignored',
     sampleRate: '48,000',
@@ -41,7 +41,7 @@ test('a take as people type it is the same as a clean one', () => {
     ],
   };
   const text = `\ufeff${JSON.stringify(typed, null, 2).replace(/\n/g, '\r\n')}`;
-  expect(readTakeFile(Buffer.from(text))).toEqual(readTake(clean));
+  expect(await readTakeFile(Buffer.from(text))).toEqual(readTake(clean));
 });
 
 test.each([

@@ -1,0 +1,87 @@
+import { eventually, setUpStage } from '../support/browser';
+import { downloadFile } from '../support/browser/files';
+import { openRecordings, reopenWithTake } from '../support/browser/recordings';
+import { expectNotes, loadSines } from '../support/browser/sines';
+import { busyTake } from '../support/busyTake';
+import { centsBetween, during, pitchHz } from '../support/measure';
+import { playMidiFile, readWav } from '../support/readExports';
+
+const openApp = setUpStage();
+
+/** Records A4, held and then bent up by a quarter tone. */
+async function recordBend(app, holdSeconds) {
+  await loadSines(app, { snapSpeed: 0 });
+  await app.tap('record');
+  await app.fingers.down(1, await app.padPoint(9.5, 0.5));
+  await app.ear.hear({ afterSeconds: holdSeconds });
+  await app.fingers.slide(1, await app.padPoint(10, 0.5));
+  await app.ear.hear({ afterSeconds: holdSeconds });
+  await app.fingers.up(1);
+  await app.tap('record');
+}
+
+test('a recorded bend has the same pitches in the WAV and in the MIDI file', async () => {
+  const app = await openApp();
+  await recordBend(app, 0.4);
+  const wav = await downloadFile(app, 'export-wav');
+  const midi = await downloadFile(app, 'export-midi');
+  expect([wav.name, midi.name]).toEqual(['Recording 1.wav', 'Recording 1.mid']);
+
+  const { left, sampleRate } = readWav(wav.bytes);
+  const moments = playMidiFile(midi.bytes);
+  const sounding = moments.filter(({ cents }) => cents.length > 0);
+  for (const [{ seconds, cents }, played] of [
+    [sounding[0], 0],
+    [sounding.at(-1), 50],
+  ]) {
+    const samples = during(left, sampleRate, seconds + 0.05, seconds + 0.3);
+    expect(centsBetween(pitchHz(samples, sampleRate), 440)).toBeCloseTo(played, 0);
+    expect(cents).toEqual([expect.closeTo(played, 0)]);
+  }
+  expect(moments.at(-1).cents).toEqual([]);
+});
+
+test('a recording keeps its name and its own sound over a restart, until it is deleted', async () => {
+  const app = await openApp();
+  await recordBend(app, 2.5);
+  await app.tap('rename-recording');
+  await app.answer('Uşşak <b>1</b>');
+  await app.page.getByText('Uşşak <b>1</b>').waitFor();
+
+  await app.restart();
+  await loadSines(app, { wave: 'square', transposeSemis: 5 });
+  await openRecordings(app);
+  expect(await app.find('recording-0').innerText()).toContain('Uşşak <b>1</b>');
+  await app.tap('recording-0-play');
+  for (const notes of [[69], [69.5], []]) await expectNotes(app, notes);
+  expect(await app.find('unsaved-dot').count()).toBe(0);
+
+  await app.tap('delete-recording');
+  await app.tap('confirm');
+  await app.page.getByText('No recordings yet').waitFor();
+  await app.restart();
+  await app.tap('record');
+  await app.tap('record');
+  await downloadFile(app, 'export-midi');
+  expect(await app.find('recording-1').count()).toBe(0);
+});
+
+test('the grid plays while ten minutes are exported, and Cancel leaves no file', async () => {
+  const app = await openApp();
+  const downloads = [];
+  app.page.on('download', (download) => downloads.push(download.suggestedFilename()));
+  await loadSines(app);
+  await reopenWithTake(app, busyTake({ seconds: 600, fingers: 16, movesPerSecond: 4 }));
+  await app.tap('export-wav');
+  const percent = async () =>
+    Number(await app.find('export-progress').getAttribute('aria-valuenow'));
+  await eventually(async () => expect(await percent()).toBeGreaterThan(0));
+  await app.page.keyboard.down('KeyZ');
+  await expectNotes(app, [60]);
+  await app.tap('cancel-export');
+  await eventually(() => expect(app.page.workers()).toEqual([]));
+
+  const { bytes } = await downloadFile(app, 'export-midi');
+  expect(playMidiFile(bytes).at(-1)).toEqual({ seconds: expect.closeTo(600, 0), cents: [] });
+  expect(downloads).toEqual(['Long take.mid']);
+});

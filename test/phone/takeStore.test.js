@@ -1,0 +1,48 @@
+import { takeStore } from '../../src/services/device/takeStore';
+import { disk, DOCUMENTS } from '../fakes/phoneFiles/fileSystem';
+
+jest.mock('expo-modules-core', () => {
+  const core = jest.requireActual('expo-modules-core');
+  const fake = require('../fakes/phoneFiles/fileSystem');
+  class FileSystemFile extends fake.FileSystem.FileSystemFile {
+    async text() {
+      return fake.disk.get(this.uri).toString();
+    }
+
+    write(text, { append = false } = {}) {
+      if (fake.disk.isFull) throw new Error('No space left on device');
+      fake.disk.put(this.uri, append ? fake.disk.get(this.uri).toString() + text : text);
+    }
+  }
+  return {
+    ...core,
+    requireNativeModule: (name) =>
+      name === 'FileSystem'
+        ? { ...fake.FileSystem, FileSystemFile }
+        : core.requireNativeModule(name),
+  };
+});
+
+beforeEach(disk.reset);
+
+test('recordings are files among the documents, which the system never clears', async () => {
+  expect(await takeStore.names()).toEqual([]);
+  await takeStore.append('a.info', 'Uşşak');
+  await takeStore.append('a.info', ' 🎻');
+  expect(String(disk.get(`${DOCUMENTS}recordings/a.info`))).toBe('Uşşak 🎻');
+  expect([await takeStore.names(), await takeStore.read('a.info')]).toEqual([
+    ['a.info'],
+    'Uşşak 🎻',
+  ]);
+
+  await takeStore.remove('a.info');
+  await takeStore.remove('a.info');
+  expect([await takeStore.names(), await takeStore.read('a.info')]).toEqual([[], '']);
+});
+
+test('a full disk rejects the write and keeps what was there', async () => {
+  await takeStore.append('a.take', 'first');
+  disk.isFull = true;
+  await expect(takeStore.append('a.take', 'second')).rejects.toThrow('No space');
+  expect(await takeStore.read('a.take')).toBe('first');
+});

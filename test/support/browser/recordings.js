@@ -1,0 +1,32 @@
+import { logOfTake } from '../../../src/services/recording/takeLog';
+import { wrap } from '../../../src/services/storage/envelope';
+
+function putTexts(texts) {
+  return new Promise((resolve, reject) => {
+    const opening = indexedDB.open('quartal-recordings');
+    opening.onupgradeneeded = () => opening.result.createObjectStore('parts');
+    opening.onerror = reject;
+    opening.onsuccess = () => {
+      const writing = opening.result.transaction('parts', 'readwrite');
+      texts.forEach(([name, text]) => writing.objectStore('parts').put(text, [name, 0]));
+      writing.oncomplete = () => resolve();
+      writing.onabort = reject;
+    };
+  });
+}
+
+/** Stores a take that would be too long to play, and opens Recordings on the next launch. */
+export async function reopenWithTake(app, take, name = 'Long take') {
+  const info = wrap({ name, createdAt: new Date().toISOString(), seconds: take.seconds });
+  await app.page.evaluate(putTexts, [
+    ['long.take', await logOfTake(take)],
+    ['long.info', info],
+  ]);
+  await app.restart();
+  await openRecordings(app);
+}
+
+export async function openRecordings(app) {
+  await app.tap('open-presets');
+  await app.tap('open-recordings');
+}
