@@ -8,7 +8,7 @@ import { createPlayer } from './player';
 const SAMPLE_RATES = [48000, 44100, 16000, 96000];
 const MOST_EVENTS_PER_LAUNCH = 50000;
 const MOST_EVENTS_PER_ROUND = 600;
-const SILENCE = 1e-4;
+const LONGEST_FADE_MS = 1000;
 
 // No tails, and nothing that would fade or hide a note that is still on.
 const BARE_SOUND = {
@@ -48,8 +48,10 @@ function checkForHungNotes(app, wait) {
 
   const sound = pick(patch.getState().params, Object.keys(BARE_SOUND));
   patch.edit(BARE_SOUND);
-  wait(150);
-  if (wait(30) > SILENCE) throw new Error('A hung note in the sound');
+  const deadlineMs = app.clock.now() + LONGEST_FADE_MS;
+  while (wait(30) > 0) {
+    if (app.clock.now() > deadlineMs) throw new Error('A hung note in the sound');
+  }
   patch.edit(sound);
 
   if (midi.getState().testStage) wait(2000);

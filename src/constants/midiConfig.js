@@ -13,7 +13,7 @@ const channels = section('Channels', {
     { help: 'With a channel per note, each finger bends alone. On one channel, the newest bends.' }
   ),
   baseChannel: wholeField('Base channel', 1, 16, 1, {
-    help: 'Notes take the channels after this one, or below 16. Single channel plays on it.',
+    help: 'Notes take the channels above it; from 16 they count down. Single channel plays on it.',
   }),
   channelCount: wholeField('Channels', 1, 15, 8, {
     perNoteOnly: true,
@@ -21,7 +21,7 @@ const channels = section('Channels', {
   }),
   announceMpe: toggleField('Announce MPE', true, {
     perNoteOnly: true,
-    help: 'Switches the synth to MPE, the standard for a channel per note. Needs base channel 1 or 16.',
+    help: 'Tells the synth to switch to MPE. It needs base channel 1 or 16.',
   }),
   skipDrumChannel: toggleField('Skip channel 10', false, {
     perNoteOnly: true,
@@ -72,7 +72,7 @@ export const MIDI_FIELDS = {
       help: 'Other apps on this iPhone or iPad can choose Quartal as their MIDI input.',
     }),
     builtInSound: toggleField('Built-in sound', true, {
-      help: 'Turn it off to hear only the synths that Quartal plays.',
+      help: 'Turn it off to hear only your synths.',
     }),
   }),
   ...WIRE_FIELDS,
@@ -95,7 +95,7 @@ export const MIDI_PROFILES = [
   {
     id: 'mpe48',
     label: 'MPE 48',
-    help: 'For most MPE synths and apps. Each finger bends up to 48 semitones.',
+    help: 'For most synths and apps with MPE, the standard that lets each finger bend alone.',
     options: { ...MPE, bendRangeSemis: 48 },
   },
   {

@@ -29,7 +29,7 @@ const BY_ACCESS = {
     ...Platform.select({
       web: {
         text: 'Web MIDI is not available in this browser',
-        note: 'Use Chrome or Edge on a computer or on Android, or the Quartal app.',
+        note: 'It needs an https address and a browser such as Chrome or Edge. On an iPhone or iPad, use the Quartal app.',
       },
       default: { text: 'MIDI is not available on this device' },
     }),
