@@ -77,7 +77,7 @@ export function createImports({ library, backups, notices, clock, show, work }) 
       current = null;
       show(null);
       // A restore that is under way still reads from the file.
-      await Promise.allSettled([saving]);
+      await saving?.catch(() => {});
       await moveOn();
     },
   };
