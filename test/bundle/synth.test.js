@@ -1,8 +1,8 @@
-import { hasHermes, runOnHermes } from '../../dev/hermes';
+import { compileToBytecode, hasHermes, runOnHermes } from '../../dev/hermes';
 import { createOfflineSynth } from '../../modules/synth/offline';
 import { peak, rms } from '../support/measure';
 import { PHONES, startWorkletRuntime } from '../support/phoneBundle';
-import { exportBundles, readBundle } from '../support/phoneBundle/exportBundles';
+import { bundleFileOf } from '../support/phoneBundle/setup';
 import { BLOCK_FRAMES, playPhrase, playPhraseOn, SAMPLE_RATE } from './phrase';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
@@ -65,12 +65,14 @@ describe.each(PHONES)('the audio callback in the exported %s bundle', (platform)
 });
 
 (hasHermes ? describe : describe.skip)('Hermes, which npm has for all but Linux on Arm', () => {
-  test('compiles both apps to bytecode', async () => {
-    await exportBundles('bytecode');
-    for (const platform of PHONES) {
-      expect(readBundle(platform, 'bytecode').toString('hex', 0, 8)).toBe(HERMES_MAGIC);
-    }
-  }, 600000);
+  test.each(PHONES)(
+    'compiles the %s app to bytecode',
+    async (platform) => {
+      const bytecode = await compileToBytecode(bundleFileOf(platform));
+      expect(bytecode.toString('hex', 0, 8)).toBe(HERMES_MAGIC);
+    },
+    600000
+  );
 
   test('renders the same samples as Node, to the rounding of its maths library', async () => {
     const samples = JSON.parse(await runOnHermes(require.resolve('./phraseOnHermes')));

@@ -68,7 +68,7 @@ export function createHostCore({ defer }) {
     },
 
     showHealth(health) {
-      show({ loadPercent: Math.round(health.load * 100), lateBlocks: health.lateBlocks });
+      show({ loadPercent: Math.ceil(health.load * 100), lateBlocks: health.lateBlocks });
       if (health.faults > faultsSeen) faults.emit(health.lastFault);
       faultsSeen = health.faults;
     },

@@ -1,9 +1,10 @@
+import { readFileSync } from 'node:fs';
 import vm from 'node:vm';
 
-import { readBundle } from './exportBundles';
 import { copyOnto, createModuleProxy } from './nativeSide';
+import { bundleFileOf } from './setup';
 
-export { PHONES } from './exportBundles';
+export { PHONES } from './setup';
 
 const WORKLETS_MODULE_ID = -2;
 const WORKER_RUNTIME_KIND = 3;
@@ -44,7 +45,7 @@ export function startWorkletRuntime(platform) {
     __workletsModuleProxy: createModuleProxy(global),
     performance: { now: () => 0 },
   });
-  const texts = defineModules(String(readBundle(platform, 'source')), global);
+  const texts = defineModules(readFileSync(bundleFileOf(platform), 'utf8'), global);
   const worklets = global.__r(WORKLETS_MODULE_ID);
 
   /** The exports of the one module whose text matches. */

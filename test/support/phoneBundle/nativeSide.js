@@ -37,6 +37,7 @@ export function createModuleProxy(owner) {
   const constant = (value) => handleOf(() => value);
   return {
     getStaticFeatureFlag: () => false,
+    setDynamicFeatureFlag() {},
     createSerializableUndefined: () => constant(undefined),
     createSerializableNull: () => constant(null),
     createSerializableBoolean: constant,
