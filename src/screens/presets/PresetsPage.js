@@ -26,6 +26,13 @@ export default function PresetsPage({ onOpenPage, onOpenRecordings, onClose }) {
   // A new preset ends the search and takes the list back to its top, where the preset appears.
   const query = search?.addCount === addCount ? search.text : '';
 
+  const links = [
+    { testID: 'open-set-list', title: 'Set list', icon: Star, onPress: () => onOpenPage('set') },
+    { testID: 'import-file', title: 'Import', icon: FileInput, onPress: exchange.pickFile },
+    { testID: 'open-backup', title: 'Backup', icon: Archive, onPress: () => onOpenPage('backup') },
+    { testID: 'open-recordings', title: 'Recordings', icon: AudioLines, onPress: onOpenRecordings },
+  ];
+
   const header = (
     <View style={styles.header}>
       <TextField
@@ -53,30 +60,9 @@ export default function PresetsPage({ onOpenPage, onOpenRecordings, onClose }) {
     <Panel label="Presets" testID="preset-browser" actions={header} onClose={onClose}>
       <PresetList key={`${addCount} ${query}`} query={query} onActions={setChosen} />
       <View style={styles.footer}>
-        <FooterButton
-          testID="open-set-list"
-          title="Set list"
-          icon={Star}
-          onPress={() => onOpenPage('set')}
-        />
-        <FooterButton
-          testID="import-file"
-          title="Import"
-          icon={FileInput}
-          onPress={() => exchange.pickFile()}
-        />
-        <FooterButton
-          testID="open-backup"
-          title="Backup"
-          icon={Archive}
-          onPress={() => onOpenPage('backup')}
-        />
-        <FooterButton
-          testID="open-recordings"
-          title="Recordings"
-          icon={AudioLines}
-          onPress={onOpenRecordings}
-        />
+        {links.map((link) => (
+          <FooterButton key={link.testID} {...link} />
+        ))}
       </View>
       {saving && <SaveDialog onClose={() => setSaving(false)} />}
       {chosen && <PresetActions preset={chosen} onClose={() => setChosen(null)} />}

@@ -1,4 +1,3 @@
-import { refusal } from '../../utils/refusal';
 import { createStore } from '../../utils/store';
 
 /**
@@ -20,24 +19,32 @@ export function createSetting({ records, key, label, read, shared = false }) {
     return { foundKey: candidate, value, fault: value ? undefined : passedFault };
   }
 
-  async function refresh() {
+  async function locate() {
     const { foundKey, value, fault } = await findRecord(key);
     ownKey = foundKey;
-    if (fault) records.reportFault(label, fault, 'It was left untouched, and defaults are in use.');
+    const outcome = foundKey ? 'the defaults are in use' : 'changes will not be saved until then';
+    if (fault) records.reportFault(label, fault, `It was left untouched, and ${outcome}.`);
+    return value;
+  }
+
+  async function refresh() {
+    const value = await locate();
     if (value) setState({ ...value, ...unsaved });
   }
 
   const load = () => (loading ??= refresh());
 
   async function save() {
-    if (!ownKey) await refresh();
-    if (!ownKey) throw refusal(`Could not save ${label}`, 'Storage did not answer.');
+    if (!ownKey) await load();
+    // State built on the defaults must not replace a record that storage failed to give.
+    if (!ownKey) return;
     const written = unsaved;
     await records.write([[ownKey, getState()]], label);
     if (unsaved === written) unsaved = {};
   }
 
-  if (shared) records.onChange((changedKey) => changedKey === ownKey && refresh());
+  // Even a setting that is not shared looks again, as the other tab may run a newer version.
+  records.onChange((changedKey) => changedKey === ownKey && (shared ? refresh() : locate()));
 
   return {
     getState,

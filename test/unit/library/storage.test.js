@@ -142,13 +142,14 @@ describe('storage that fails to read', () => {
     expect((await library.restart()).presets.getState().stars).toEqual(['organ', 'lead', first.id]);
   });
 
-  test('anything gives the defaults, and overwrites nothing', async () => {
+  test('anything gives the defaults, and overwrites nothing once it recovers', async () => {
     const { data } = await stocked();
     const before = new Map(data);
     const keyValue = createFakeKeyValue({ data, badKeys: [...data.keys()] });
     keyValue.keys = () => Promise.reject(new Error('Access is denied'));
     const library = await openLibrary({ keyValue });
     expect(library.patch.getState().name).toBe('Lead');
+    keyValue.badKeys = [];
     library.performanceList.toggle('body');
     library.presets.toggleStar('lead');
     await library.records.flush();
@@ -222,6 +223,16 @@ describe('two browser tabs', () => {
       expect(library.performanceList.getState().items).toHaveLength(3);
     }
     expect([one, two].map(({ patch }) => patch.getState().name)).toEqual(['Pad', 'Pad (2)']);
+  });
+
+  test('leave alone a record that a newer version writes in the other', async () => {
+    const library = await stocked();
+    const newer = '{"version":2,"data":{}}';
+    await library.keyValue.openTab().setMany([['quartal/app-state', newer]]);
+    await settle();
+    library.patch.edit({ gain: 0.5 });
+    expect((await library.restart()).patch.getState().params.gain).toBe(0.5);
+    expect(library.data.get('quartal/app-state')).toBe(newer);
   });
 
   test('a tab that missed the news neither undoes an overwrite nor revives a preset', async () => {
