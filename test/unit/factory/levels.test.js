@@ -28,6 +28,9 @@ describe.each(PRESETS)('$name', ({ params }) => {
     ]);
     const { left, right } = hold({ ...params, polyMode: 'poly' }, fingers, 0.6);
     expect(Math.max(peak(left), peak(right))).toBeLessThan(1);
+    // The limiter holds peaks at 0.85, and rounds off only the few that catch it unprepared.
+    const rounded = left.filter((sample) => Math.abs(sample) > 0.9);
+    expect(rounded.length / left.length).toBeLessThan(0.002);
   });
 
   test('keeps its lowest note within 15 dB on a speaker that falls away below 500 Hz', () => {
