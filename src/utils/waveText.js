@@ -11,10 +11,10 @@ export const waveToText = (samples) =>
 /** The samples that `waveToText` wrote, or null if `text` is not a whole wave within ±1. */
 export function waveFromText(text) {
   if (typeof text !== 'string' || text.length !== TEXT_LENGTH) return null;
-  // The decoder would read a stray character as zeros. The only one allowed is the padding.
-  if (text.search(/[^A-Za-z0-9+/]/) !== TEXT_LENGTH - 1 || !text.endsWith('=')) return null;
+  // The decoder would read a stray character as zeros.
+  if (!/^[A-Za-z0-9+/]+=$/.test(text)) return null;
   const samples = new Float32Array(toByteArray(text).buffer);
-  for (let frame = 0; frame < WAVE_FRAMES; frame++) {
+  for (let frame = samples.length - 1; frame >= 0; frame--) {
     if (!(samples[frame] >= -1 && samples[frame] <= 1)) return null;
   }
   return samples;

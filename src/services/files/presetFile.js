@@ -4,10 +4,18 @@ import { PARAMETERS } from '../../constants/parameters';
 import { safeFileName, stemOf } from '../../utils/fileName';
 import { parseJsonFile } from '../../utils/jsonFile';
 import { fitName } from '../../utils/names';
-import { readParams } from '../../utils/params';
-import { waveFromText, waveToText } from '../../utils/waveText';
+import { waveToText } from '../../utils/waveText';
 import { BAD_PRESET, UNSUPPORTED, unsupported } from './refusals';
-import { hasFormat, looseValues, nameOr, objectOf, readVersioned, waveText } from './schemas';
+import {
+  hasFormat,
+  looseValues,
+  nameOr,
+  objectOf,
+  readSamples,
+  readVersioned,
+  readWrittenParams,
+  text,
+} from './schemas';
 
 const FORMAT = 'quartal-preset';
 const VERSION = 1;
@@ -22,7 +30,7 @@ const KNOWN_KEYS = new Set(Object.keys(PARAMETERS));
 const schema = objectOf({
   name: nameOr(''),
   params: looseValues,
-  waveform: v.nullish(objectOf({ name: nameOr(''), samples: waveText })),
+  waveform: v.nullish(objectOf({ name: nameOr(''), samples: text })),
 });
 
 /** A preset as a file to share. `wave` is its `{ name, samples }`, if it has one. */
@@ -45,8 +53,11 @@ export function readPresetFile(fileName, bytes) {
   const file = readVersioned(value, { latestVersion: VERSION, schema, message: BAD_PRESET });
   const name = file.name || fitName(stemOf(fileName), 'Imported preset');
   const wave = file.waveform
-    ? { name: file.waveform.name || name, samples: waveFromText(file.waveform.samples) }
+    ? {
+        name: file.waveform.name || name,
+        samples: readSamples(file.waveform.samples, 'waveform.samples', BAD_PRESET),
+      }
     : null;
   const unknownKeys = Object.keys(file.params).filter((key) => !KNOWN_KEYS.has(key));
-  return { name, ...readParams(file.params), wave, unknownKeys };
+  return { name, ...readWrittenParams(file.params), wave, unknownKeys };
 }

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { WAVE_FRAMES } from '../../constants/limits';
 import { fitName } from '../../utils/names';
 import { isObject } from '../../utils/objects';
+import { readParams } from '../../utils/params';
 import { refusal } from '../../utils/refusal';
 import { waveFromText } from '../../utils/waveText';
 
@@ -19,13 +20,10 @@ export const listOf = (item) => v.array(item, 'must be a list');
 export const nameOr = (fallback) =>
   v.pipe(
     v.nullish(v.union([v.string(), v.number()], 'must be text'), ''),
-    v.transform((text) => fitName(String(text), fallback))
+    v.transform((name) => fitName(String(name), fallback))
   );
 
-export const waveText = v.custom(
-  (text) => waveFromText(text) !== null,
-  `must be ${WAVE_FRAMES} samples in base64`
-);
+export const text = v.string('must be text');
 
 const versioned = objectOf({
   version: v.pipe(
@@ -54,4 +52,19 @@ export function readVersioned(value, { latestVersion, schema, message }) {
     );
   }
   return parse(schema, value, message);
+}
+
+export function readSamples(written, path, message) {
+  const samples = waveFromText(written);
+  if (samples) return samples;
+  throw refusal(message, `Its "${path}" must be ${WAVE_FRAMES} samples in base64`);
+}
+
+/** As `readParams`, but a null is named too: it is what a script writes for NaN. */
+export function readWrittenParams(written) {
+  const { params, faults } = readParams(written);
+  for (const key in params) {
+    if (written[key] === null && params[key] !== null) faults.push(`${key} has no value`);
+  }
+  return { params, faults };
 }

@@ -161,6 +161,12 @@ test('a backup of version 1 opens', async () => {
   expect(target.preferences.getState().keepLayout).toBe(true);
 });
 
+test('dates in another time zone are stored in UTC, which the library sorts by', async () => {
+  const bytes = withContents((it) => (it.presets[0].createdAt = '2026-03-01T05:30:00+05:30'));
+  await target.importFile({ bytes });
+  expect(target.presets.getState().user[0].createdAt).toBe('2026-03-01T00:00:00.000Z');
+});
+
 test('one unreadable value is named, and does not cost the player the backup', async () => {
   const bytes = withContents((contents) => (contents.presets[0].params.gain = 'loud'));
   expect((await target.open({ bytes })).notes[0]).toMatch(/Flûte 🎶: gain must be a number/);

@@ -107,11 +107,19 @@ describe('a file saved by a text editor gives the same preset', () => {
 
 test('values out of range clamp; unreadable and unknown ones are named', async () => {
   const app = await openExchangeRig();
-  const params = { rows: 99, gain: -1, attackMs: 'slow', wave: 'triangle', cutoff: 300 };
+  const params = {
+    rows: 99,
+    gain: -1,
+    attackMs: 'slow',
+    wave: 'triangle',
+    body: null,
+    cutoff: 300,
+  };
   const { notes } = await app.open({ bytes: presetText({ params }) });
   expect(notes).toEqual([
     'wave must be one of sine, saw, square, custom, not "triangle". It takes its default.',
     'attackMs must be a number, not "slow". It takes its default.',
+    'body has no value. It takes its default.',
     'Ignored, as Quartal has no such setting: cutoff.',
   ]);
   await app.confirm();

@@ -1,5 +1,3 @@
-import { strToU8 } from 'fflate';
-import * as v from 'valibot';
 import {
   MAX_BACKUP_BYTES,
   MAX_BACKUP_PARTS,
@@ -7,65 +5,18 @@ import {
 } from '../../../constants/limits';
 import { describeBytes, withCommas } from '../../../utils/counts';
 import { baseName } from '../../../utils/fileName';
-import { parseJsonFile } from '../../../utils/jsonFile';
-import { readParams } from '../../../utils/params';
 import { refusal } from '../../../utils/refusal';
 import { BAD_BACKUP, pastLimit } from '../refusals';
-import {
-  hasFormat,
-  listOf,
-  looseValues,
-  nameOr,
-  objectOf,
-  readVersioned,
-  waveText,
-} from '../schemas';
 import { unpack } from '../zip/unpack';
 import { createZipWriter } from '../zip/writer';
+import { readContents, writeContents } from './contents';
 
-const FORMAT = 'quartal-backup';
-const VERSION = 1;
 const CONTENTS_NAME = 'quartal-backup.json';
 const TOO_LARGE = 'The library is too large to back up';
 
 export const BACKUP_EXTENSION = 'quartalbackup';
 
 const takeName = (id) => `take-${id}.json`;
-
-const text = v.string('must be text');
-
-// Ids become storage keys and file names.
-const id = v.pipe(text, v.regex(/^[\w-]{1,64}$/, 'must be letters, digits and hyphens'));
-
-// An item that has lost its date is still restored, as the oldest.
-const date = v.fallback(
-  v.pipe(
-    text,
-    v.isoTimestamp(),
-    v.check((written) => !Number.isNaN(Date.parse(written)))
-  ),
-  new Date(0).toISOString()
-);
-
-const schema = objectOf({
-  createdAt: date,
-  presets: listOf(
-    objectOf({ id, name: nameOr('Preset'), createdAt: date, updatedAt: date, params: looseValues })
-  ),
-  waves: listOf(
-    objectOf({
-      id,
-      name: nameOr('Wave'),
-      sourceFileName: v.nullish(text, ''),
-      importedAt: date,
-      samples: waveText,
-    })
-  ),
-  stars: listOf(text),
-  performance: listOf(text),
-  settings: looseValues,
-  recordings: listOf(objectOf({ id, name: nameOr('Recording'), createdAt: date })),
-});
 
 function checkPart(subject, bytes) {
   if (bytes.length <= MAX_BACKUP_PART_BYTES) return bytes;
@@ -104,8 +55,8 @@ export async function writeBackup({ contents, readTake, write, pace }) {
     await zip.add(takeName(recording.id), take);
     recordings.push(recording);
   }
-  const json = JSON.stringify({ format: FORMAT, version: VERSION, ...contents, recordings });
-  await zip.add(CONTENTS_NAME, checkPart('The part with presets and waves', strToU8(json)));
+  const library = writeContents({ ...contents, recordings });
+  await zip.add(CONTENTS_NAME, checkPart('The part with presets and waves', library));
   await zip.end();
   return faults;
 }
@@ -113,10 +64,7 @@ export async function writeBackup({ contents, readTake, write, pace }) {
 // By base name, so that a backup still opens after it was unzipped and zipped again as a folder.
 export const isBackup = (entries) => entries.some(({ path }) => baseName(path) === CONTENTS_NAME);
 
-/**
- * A backup's checked contents; `faults` names the values that took their default. Takes stay in
- * the file until `readTake` asks for one.
- */
+/** A backup's checked contents. Takes stay in the file until `readTake` asks for one. */
 export async function readBackup(source, entries, pace) {
   const parts = new Map(entries.map((entry) => [baseName(entry.path), entry]));
 
@@ -127,20 +75,8 @@ export async function readBackup(source, entries, pace) {
     throw refusal(BAD_BACKUP, pastLimit(name, entry.size, 'one part', MAX_BACKUP_PART_BYTES));
   }
 
-  const value = parseJsonFile(await readPart(CONTENTS_NAME), BAD_BACKUP);
-  if (!hasFormat(value, FORMAT)) throw refusal(BAD_BACKUP, `Its "format" is not "${FORMAT}"`);
-  await pace();
-  const contents = readVersioned(value, { latestVersion: VERSION, schema, message: BAD_BACKUP });
-  const faults = [];
-  for (const preset of contents.presets) {
-    const read = readParams(preset.params);
-    preset.params = read.params;
-    faults.push(...read.faults.map((fault) => `${preset.name}: ${fault}`));
-    await pace();
-  }
   return {
-    contents,
-    faults,
+    ...(await readContents(await readPart(CONTENTS_NAME), pace)),
     readTake: (recording) => readPart(takeName(recording.id)),
   };
 }
