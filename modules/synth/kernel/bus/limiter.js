@@ -2,8 +2,9 @@ import { BLOCK_FRAMES, blocksIn } from '../block';
 
 const THRESHOLD = 0.85;
 const CEILING = 0.99;
-// Longer than a cycle of the lowest notes, so that the gain does not ripple with them.
-const HOLD_SECONDS = 0.06;
+// The gain holds while peaks keep coming this near, so that it does not pump as a chord beats.
+const HOLD_LEVEL = 0.68;
+const HOLD_SECONDS = 0.2;
 const RECOVERY_DB_PER_SECOND = 20;
 
 function limitChannel(signal, startGain, endGain) {
@@ -46,10 +47,8 @@ export function createLimiter(sampleRate) {
       const startGain = gain;
       if (holdBlocksLeft > 0) holdBlocksLeft--;
       else gain = Math.min(1, gain * recovery);
-      if (peak * gain > THRESHOLD) {
-        gain = THRESHOLD / peak;
-        holdBlocksLeft = holdBlocks;
-      }
+      if (peak * gain > HOLD_LEVEL) holdBlocksLeft = holdBlocks;
+      if (peak * gain > THRESHOLD) gain = THRESHOLD / peak;
       limitChannel(left, startGain, gain);
       limitChannel(right, startGain, gain);
     },
