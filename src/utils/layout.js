@@ -1,5 +1,5 @@
 import { PARAMETERS } from '../constants/parameters';
-import { nameStep, octaveOfStep } from './noteLabels';
+import { createStepNamer, octaveOfStep } from './noteLabels';
 import { modulo } from './numbers';
 import {
   createLadder,
@@ -35,7 +35,7 @@ function evenPads(baseStep, rowSteps, padSteps) {
 // Rows lie a fixed number of degrees apart, so that a fingering is the same on all of them.
 function degreePads(baseStep, rowSteps, scale, divisions) {
   const baseRung = scale.nearestRung(baseStep);
-  const rowPads = Math.round((rowSteps * scale.size) / divisions) || Math.sign(rowSteps);
+  const rowPads = Math.round((rowSteps * scale.degrees.length) / divisions) || Math.sign(rowSteps);
   return {
     padSteps: Infinity,
     rowPads,
@@ -83,9 +83,10 @@ export function describePads(params) {
   const lights =
     scale ??
     createLadder(scaleSteps('major', divisions), stepOfRoot(0, divisions) - capoSteps, divisions);
+  const nameOf = createStepNamer(divisions, scale?.degrees, rootStep + capoSteps);
 
   function textOf(step) {
-    if (labels === 'names') return nameStep(step + capoSteps, divisions);
+    if (labels === 'names') return nameOf(step + capoSteps);
     return labels === 'steps' ? String(modulo(step - rootStep, divisions)) : '';
   }
 

@@ -51,7 +51,7 @@ export function createLadder(degrees, rootStep, divisions) {
     return rung;
   }
 
-  return { size, stepAt, nearestRung };
+  return { degrees, stepAt, nearestRung };
 }
 
 /** The ladder that has a rung on every step. */

@@ -103,6 +103,18 @@ describe('pads', () => {
     expect(texts(bottomRow(params))).toBe(expected);
   });
 
+  test.each([
+    ['major', 12, 10, 'Bb4 C D Eb F G A'],
+    ['major', 12, 6, 'F#4 G# A# B C# D# E#'],
+    ['blues', 12, 0, 'C4 Eb F Gb G Bb C5'],
+    ['maqam-hijaz', 24, 2, 'D4 Eb F# G A Bƀ C'],
+    ['maqam-saba', 24, 2, 'D4 Eƀ F Gb A Bb C'],
+    ['makam-hicaz', 53, 2, 'D4 ^Eb vF# G A vB C'],
+  ])('%s in %i divisions on root %i is spelled %s', (scale, temperament, scaleRoot, expected) => {
+    const layout = { padSpan: 'scale', columns: 7, baseNote: 60 + scaleRoot };
+    expect(texts(bottomRow({ scale, temperament, scaleRoot, ...layout }))).toBe(expected);
+  });
+
   test('a scale lights its notes, and transposing carries it along', () => {
     const lit = (params) => texts(bottomRow(params).filter(({ tone }) => tone !== 'dark'));
     expect(lit({})).toBe('C4 D E F G A B C5');
