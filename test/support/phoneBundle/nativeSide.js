@@ -43,6 +43,7 @@ export function createModuleProxy(owner) {
     createSerializableBoolean: constant,
     createSerializableNumber: constant,
     createSerializableString: constant,
+    createSerializableImport: (moduleId, name) => handleOf((target) => target.__r(moduleId)[name]),
     createSerializableObject: (fields) => handleOf((target) => copyFields(target, fields)),
     createSerializableArray: (items) =>
       handleOf((target) => target.Array.from(items, (item) => copyOnto(target, item))),
