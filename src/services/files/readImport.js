@@ -17,10 +17,19 @@ function checkSize({ size }, kind, limit) {
   if (size > limit) throw unsupported(pastLimit('It', size, kind, limit));
 }
 
-async function asBackup(work) {
-  const { value, cause } = await attempt(work);
-  if (cause) throw refusal(BAD_BACKUP, cause);
-  return value;
+const checkImportSize = (source) => checkSize(source, 'an imported file', MAX_IMPORT_BYTES);
+
+async function readZip(name, source, pace) {
+  const { value: zip, cause } = await attempt(() => listZip(source));
+  if (zip && isBackup(zip.entries)) {
+    const read = await attempt(() => readBackup(source, zip.entries, pace));
+    if (read.cause) throw refusal(BAD_BACKUP, read.cause);
+    return { kind: 'backup', backup: read.value };
+  }
+  if (cause && isNamed(name, BACKUP_EXTENSION)) throw refusal(BAD_BACKUP, cause);
+  checkImportSize(source);
+  if (cause) throw unsupported(cause);
+  return { kind: 'wave', choices: await choicesInZip(source, zip, pace) };
 }
 
 /**
@@ -34,18 +43,8 @@ export async function readImport(incoming, pace) {
   if (!source.size) throw unsupported('It is empty');
   const head = await source.read(0, SIGNATURE_BYTES);
 
-  let zip;
-  if (isZip(head) && source.size <= MAX_BACKUP_BYTES) {
-    const list = () => listZip(source);
-    zip = await (isNamed(name, BACKUP_EXTENSION) ? asBackup(list) : list());
-    if (isBackup(zip.entries)) {
-      const backup = await asBackup(() => readBackup(source, zip.entries, pace));
-      return { kind: 'backup', backup };
-    }
-  }
-
-  checkSize(source, 'an imported file', MAX_IMPORT_BYTES);
-  if (zip) return { kind: 'wave', choices: await choicesInZip(source, zip, pace) };
+  if (isZip(head) && source.size <= MAX_BACKUP_BYTES) return readZip(name, source, pace);
+  checkImportSize(source);
   if (isWav(head)) return { kind: 'wave', choices: choicesInWav(name, await source.read()) };
 
   if (!strFromU8(head).trim().startsWith('{') && !isNamed(name, PRESET_EXTENSION)) {

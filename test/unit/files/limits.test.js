@@ -48,6 +48,7 @@ test.each(
       /the limit .* is 32 MB/,
       () => zipSync({ a: [new Uint8Array(33 * MEGABYTE), { level: 0 }] }),
     ],
+    ['a damaged zip past 32 MB', /the limit .* is 32 MB/, () => zipSync({}), 40 * MEGABYTE],
     ['a preset one byte past 1 MB', /preset file is 1 MB/, () => padded(PRESET, MEGABYTE + 1)],
     ['a WAV that claims 4 GB', /cut short/, () => buildWav({ claimedBytes: 0xfffffffe })],
     [

@@ -28,7 +28,7 @@ const date = v.fallback(
   v.pipe(
     text,
     v.isoTimestamp(),
-    v.check((written) => !Number.isNaN(Date.parse(written))),
+    v.check((written) => Date.parse(written) >= 0),
     v.transform((written) => new Date(written).toISOString())
   ),
   new Date(0).toISOString()
