@@ -1,0 +1,178 @@
+import Slider from '@react-native-community/slider';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Linking } from 'react-native';
+import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+
+import { nativeIo } from '../../modules/quartal-io/nativeIo';
+import * as waveShape from '../../src/utils/waveShape';
+import { phoneAudio } from '../fakes/phoneAudio';
+import { disk } from '../fakes/phoneFiles/fileSystem';
+import { centroidHz, centsBetween, peak, pitchHz } from '../support/measure';
+import { createMidiReceiver } from '../support/midiReceiver';
+
+jest.mock('../../modules/quartal-io/nativeIo', () => require('../fakes/quartalIo').mockNativeIo());
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default
+);
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock')
+);
+jest.mock('expo-file-system', () => {
+  const { FileSystem } = require('../fakes/phoneFiles/fileSystem');
+  jest
+    .spyOn(require('expo-modules-core'), 'requireNativeModule')
+    .mockReturnValueOnce({ ...FileSystem, bundleDirectory: 'file:///Quartal.app/' });
+  return jest.requireActual('expo-file-system');
+});
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
+jest.useFakeTimers();
+
+const PAD = 60;
+const TOUCH_EVENTS = { down: 1, move: 2, up: 3, cancel: 4 };
+
+async function settle() {
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.queryAllByTestId('notice')).toHaveLength(0);
+}
+
+function gestureOf(testID) {
+  let element = screen.getByTestId(testID);
+  while (!element.props.gesture) element = element.parent;
+  return element.props.gesture;
+}
+
+async function tap(...testIDs) {
+  for (const testID of testIDs) {
+    act(() => fireGestureHandler(gestureOf(testID)));
+    await settle();
+  }
+}
+
+/** Sends what gesture-handler's native side sends. */
+async function touch(type, id, column, row) {
+  const changedTouches = [{ id, x: (column + 0.5) * PAD, y: (4.5 - row) * PAD }];
+  const { handlerTag } = gestureOf('grid');
+  const event = { handlerTag, state: State.BEGAN, eventType: TOUCH_EVENTS[type], changedTouches };
+  act(() => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
+  await settle();
+}
+
+function hear(afterSeconds = 0.1) {
+  phoneAudio.listen(afterSeconds);
+  const { left, sampleRate } = phoneAudio.listen(0.3);
+  return [left, sampleRate];
+}
+
+const complaints = ['error', 'warn'].map((level) => jest.spyOn(console, level));
+
+disk.reset();
+disk.put(
+  'file:///Quartal.app/factory-presets.json',
+  JSON.stringify(require('../../assets/factory-presets.json'))
+);
+Linking.getInitialURL.mockResolvedValue(null);
+// The app starts as it is imported, so the phone is made ready first.
+const App = require('../../App').default;
+
+beforeEach(async () => {
+  render(<App />);
+  await settle();
+  fireEvent(screen.getByTestId('grid'), 'layout', {
+    nativeEvent: { layout: { width: 13 * PAD, height: 5 * PAD } },
+  });
+  await settle();
+});
+
+afterEach(() => {
+  expect(complaints.flatMap((spy) => spy.mock.calls)).toEqual([]);
+});
+
+test('a touch sounds on the audio thread, a slide bends it, and a cancel ends it', async () => {
+  await touch('down', 0, 2, 3);
+  expect(Math.abs(centsBetween(pitchHz(...hear(1)), 220))).toBeLessThan(1);
+  await touch('move', 0, 4, 3);
+  expect(centsBetween(pitchHz(...hear(1)), 220)).toBeCloseTo(200, 0);
+  await touch('cancel', 0, 4, 3);
+  expect(peak(hear(3)[0])).toBeLessThan(1e-4);
+});
+
+test("the phone's own slider darkens a held note", async () => {
+  await touch('down', 0, 2, 3);
+  const bright = centroidHz(...hear());
+  await tap('open-menu', 'tab-effects');
+  const slider = within(screen.getByTestId('control-filterCutoffHz')).UNSAFE_getByType(Slider);
+  fireEvent(slider, 'valueChange', 1 / 3);
+  expect(screen.getByTestId('value-filterCutoffHz')).toHaveTextContent('200 Hz');
+  expect(centroidHz(...hear(1))).toBeLessThan(0.7 * bright);
+});
+
+test.each([
+  [['open-menu', 'control-wave-custom'], 'Touch FM'],
+  [['open-menu', 'tab-tuning'], 'Snap speed'],
+  [['open-menu', 'tab-surface'], 'Whammy range'],
+  [['open-midi'], 'No MIDI destinations found; connect a device or open a synth app'],
+  [['open-menu', 'tab-audio'], 'Mono out'],
+  [['open-menu', 'tab-manual', 'chapter-1'], 'Slide sideways'],
+  [['open-performance'], 'Add controls to build your menu'],
+  [['open-performance', 'edit-performance', 'pick-gain', 'done-editing'], 'Gain'],
+  [['open-presets'], 'No saved presets yet'],
+  [['open-presets', 'save-preset'], 'Save as new'],
+  [['open-presets', 'open-set-list'], 'Keep my layout'],
+  [['open-presets', 'open-backup'], 'Backup'],
+  [['open-presets', 'open-recordings'], 'Recordings'],
+])('%j shows "%s", and no gesture root lies in another', async (taps, text) => {
+  await tap(...taps);
+  expect(screen.getAllByText(text)).not.toHaveLength(0);
+  const roots = screen.UNSAFE_getAllByType(GestureHandlerRootView);
+  expect(roots.length).toBeGreaterThanOrEqual(3);
+  roots.forEach((root) => expect(root.findAllByType(GestureHandlerRootView)).toHaveLength(1));
+});
+
+test('Back closes a dialog, then the panel, and then belongs to the system', async () => {
+  const handlers = [];
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((name, handler) => {
+    handlers.unshift(handler);
+    return { remove: () => handlers.splice(handlers.indexOf(handler), 1) };
+  });
+  const back = () => act(async () => handlers.some((handler) => handler()));
+
+  await tap('open-menu', 'tab-tuning', 'value-tuningA4Hz');
+  expect(await back()).toBe(true);
+  expect(screen.queryByTestId('name-input')).toBeNull();
+  expect(await back()).toBe(true);
+  expect(screen.queryByTestId('menu')).toBeNull();
+  expect(await back()).toBe(false);
+});
+
+test('a screen that throws stops the sound and the MIDI, and the instrument comes back', async () => {
+  await tap('open-midi');
+  act(() =>
+    nativeIo.phone.setEndpoints([{ handle: '7', id: '7', name: 'Synth', kind: 'hardware' }])
+  );
+  await settle();
+  await tap('midi-destination-0');
+  await touch('down', 0, 2, 3);
+  await tap('hold');
+  function notesOn() {
+    const receiver = createMidiReceiver();
+    receiver.receive(nativeIo.phone.received['7']);
+    return receiver.sounding().map(({ note }) => note);
+  }
+  expect(notesOn()).toEqual([57]);
+
+  const sketch = jest.spyOn(waveShape, 'sketchWave').mockImplementation(() => {
+    throw new Error('A fault in a screen');
+  });
+  complaints[0].mockImplementation(() => {});
+  await tap('tab-sound');
+  expect(screen.getByText('A fault in a screen')).toBeOnTheScreen();
+  expect(peak(hear()[0])).toBe(0);
+  expect(notesOn()).toEqual([]);
+
+  sketch.mockRestore();
+  complaints[0].mockClear();
+  await tap('recover');
+  expect(screen.getByTestId('grid')).toBeOnTheScreen();
+});
