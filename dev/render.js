@@ -1,4 +1,4 @@
-import { open, readFile, rename, rm, stat } from 'node:fs/promises';
+import { readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { constants } from 'node:os';
 import path from 'node:path';
 import { getSystemErrorMap } from 'node:util';
@@ -22,24 +22,24 @@ async function loadTake(file) {
   return readTakeFile(await readFile(file));
 }
 
-/** The file appears under its name only once it is whole. */
+function* wavBytes(take) {
+  for (const { bytes } of wavChunks(take, createOfflineSynth)) yield bytes;
+}
+
+/** A file appears under its name only once it is whole. A pipe or a device is written directly. */
 async function writeWav(take, file) {
   const found = await stat(file).catch(() => null);
-  if (found && !found.isFile()) throw new Error('It is not a file');
+  if (found && !found.isFile()) return writeFile(file, wavBytes(take));
   const draft = path.join(path.dirname(file), `.quartal-${process.pid}.part`);
   const discard = () => rm(draft, { force: true });
   for (const signal of ['SIGINT', 'SIGTERM']) {
     process.on(signal, () => discard().then(() => process.exit(128 + constants.signals[signal])));
   }
-  const handle = await open(draft, 'wx');
   try {
-    for (const { bytes } of wavChunks(take, createOfflineSynth)) await handle.writeFile(bytes);
-    await handle.close();
+    await writeFile(draft, wavBytes(take));
     await rename(draft, file);
-  } catch (error) {
-    await handle.close();
+  } finally {
     await discard();
-    throw error;
   }
 }
 
