@@ -26,6 +26,14 @@ module.exports = [
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression > MemberExpression.callee[property.name=/^on[A-Z]/]:has(Identifier[name="Gesture"])',
+          message: 'Give a gesture its callbacks through onTouchThread.',
+        },
+      ],
     },
   },
   {

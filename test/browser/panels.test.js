@@ -41,10 +41,12 @@ test('tabs, lists, choices, toggles and sliders answer a third finger while a ch
   await app.page.getByRole('radio', { name: '24', checked: true }).waitFor();
 
   const onSlider = await app.pointIn('control-tuningA4Hz', 0.9);
-  await app.fingers.down(3, onSlider);
-  await app.fingers.slide(3, { ...onSlider, y: onSlider.y - 90 });
-  await eventually(async () => expect(await scrolled(app, 'page-tuning')).toBeGreaterThan(60));
-  await app.fingers.up(3);
+  for (const least of [60, 130]) {
+    await app.fingers.down(3, onSlider);
+    await app.fingers.slide(3, { ...onSlider, y: onSlider.y - 90 });
+    await eventually(async () => expect(await scrolled(app, 'page-tuning')).toBeGreaterThan(least));
+    await app.fingers.up(3);
+  }
   expect(await valueOf(app, 'tuningA4Hz')).toBe('440 Hz');
 
   await app.openTab('audio');

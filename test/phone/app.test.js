@@ -116,7 +116,7 @@ test.each([
   [['open-menu', 'tab-audio'], 'Mono out'],
   [['open-menu', 'tab-manual', 'chapter-1'], 'Slide sideways'],
   [['open-performance'], 'Add controls to build your menu'],
-  [['open-performance', 'edit-performance', 'pick-gain', 'done-editing'], 'Gain'],
+  [['open-performance', 'edit-performance', 'pick-gain', 'pick-legato', 'done-editing'], 'Legato'],
   [['open-presets'], 'No saved presets yet'],
   [['open-presets', 'save-preset'], 'Save as new'],
   [['open-presets', 'open-set-list'], 'Keep my layout'],

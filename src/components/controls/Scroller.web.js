@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { useStableCallback } from '../hooks/useStableCallback';
+import { onTouchThread } from './onTouchThread';
 
 const GLIDE_SECONDS = 0.3;
 const SLOWEST_FLING = 200;
@@ -23,15 +24,14 @@ function createDrag({ readOffset, writeOffset }) {
     step();
   }
 
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY([-8, 8])
-    .onBegin(stop)
-    .onStart(() => {
+  const gesture = onTouchThread(Gesture.Pan().activeOffsetY([-8, 8]), {
+    onBegin: stop,
+    onStart() {
       startOffset = readOffset();
-    })
-    .onUpdate((event) => writeOffset(startOffset - event.translationY))
-    .onEnd((event) => Math.abs(event.velocityY) > SLOWEST_FLING && glide(event.velocityY));
+    },
+    onUpdate: (event) => writeOffset(startOffset - event.translationY),
+    onEnd: (event) => Math.abs(event.velocityY) > SLOWEST_FLING && glide(event.velocityY),
+  });
   return { gesture, stop };
 }
 

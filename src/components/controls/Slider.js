@@ -8,6 +8,7 @@ import { useStableCallback } from '../hooks/useStableCallback';
 import { stepProps, valueProps } from './assist';
 import { createDoubleTapReset } from './doubleTap';
 import SliderTrack from './SliderTrack';
+import { onTouchThread } from './onTouchThread';
 
 /** A number field's slider. It follows the field's curve, and a double tap resets it. */
 export default function Slider({ field, value, onChange, style, testID }) {
@@ -17,9 +18,9 @@ export default function Slider({ field, value, onChange, style, testID }) {
   const taps = useMemo(() => createDoubleTapReset({ onSlide, onReset }), [onSlide, onReset]);
   const watch = useMemo(
     () =>
-      Gesture.Manual()
-        .runOnJS(true)
-        .onTouchesDown((event) => taps.touch(event.changedTouches[0], systemClock.now())),
+      onTouchThread(Gesture.Manual(), {
+        onTouchesDown: (event) => taps.touch(event.changedTouches[0], systemClock.now()),
+      }),
     [taps]
   );
 

@@ -5,6 +5,8 @@ import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-hand
 import { COLOR, TOUCH_SIZE } from '../../constants/theme';
 import { clamp } from '../../utils/numbers';
 import { useStableCallback } from '../hooks/useStableCallback';
+import { onTouchThread } from './onTouchThread';
+import { LONGEST_TAP_MS } from './Tappable';
 
 const THUMB = 18;
 
@@ -18,8 +20,10 @@ export default function SliderTrack({ position, onSlide }) {
   const gesture = useMemo(
     () =>
       Gesture.Race(
-        Gesture.Pan().runOnJS(true).activeOffsetX([-5, 5]).onUpdate(slideTo),
-        Gesture.Tap().runOnJS(true).maxDistance(8).onStart(slideTo)
+        onTouchThread(Gesture.Pan().activeOffsetX([-5, 5]), { onUpdate: slideTo }),
+        onTouchThread(Gesture.Tap().maxDistance(8).maxDuration(LONGEST_TAP_MS), {
+          onStart: slideTo,
+        })
       ),
     [slideTo]
   );

@@ -5,8 +5,9 @@ import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-hand
 import { TOUCH_SIZE } from '../../constants/theme';
 import { useStableCallback } from '../hooks/useStableCallback';
 import { pressProps } from './assist';
+import { onTouchThread } from './onTouchThread';
 
-const LONGEST_TAP_MS = 10000;
+export const LONGEST_TAP_MS = 10000;
 const TAP_SLOP = 16;
 
 /**
@@ -26,17 +27,15 @@ export default function Tappable({
   const press = useStableCallback(() => !disabled && onPress());
   const tap = useMemo(
     () =>
-      Gesture.Tap()
-        .runOnJS(true)
-        .maxDuration(LONGEST_TAP_MS)
-        .maxDistance(TAP_SLOP)
-        .onBegin(() => setPressed(true))
-        .onEnd((event, succeeded) => {
+      onTouchThread(Gesture.Tap().maxDuration(LONGEST_TAP_MS).maxDistance(TAP_SLOP), {
+        onBegin: () => setPressed(true),
+        onEnd(event, succeeded) {
           // A browser's own button turns a key into a click, which `pressProps` answers.
           const clicks = role === 'button' && event.pointerType === PointerType.KEY;
           if (succeeded && !clicks) press();
-        })
-        .onFinalize(() => setPressed(false)),
+        },
+        onFinalize: () => setPressed(false),
+      }),
     [press, role]
   );
   const drawsPress = typeof children === 'function';

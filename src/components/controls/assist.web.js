@@ -1,12 +1,15 @@
 const KEY_DIRECTIONS = { ArrowUp: 1, ArrowRight: 1, ArrowDown: -1, ArrowLeft: -1 };
 
+const dropMouseEvents = (event) => event.cancelable && event.preventDefault();
+
 /** Props that let the keyboard and a screen reader press a control. */
 export const pressProps = (press) => ({
   tabIndex: 0,
   // Their clicks come with no pointer, which a `detail` of 0 shows.
   onClick: (event) => event.detail === 0 && press(),
-  // The mouse events that follow a touch would land on whatever the tap has just opened.
-  onTouchEnd: (event) => event.cancelable && event.preventDefault(),
+  // The mouse events that follow a touch would land on whatever the tap has just uncovered. The
+  // listener sits on the element, since React hears nothing from one that the tap has removed.
+  onTouchStart: ({ target }) => target.addEventListener('touchend', dropMouseEvents),
 });
 
 /** Props that let the arrow keys move a control up or down: `step` gets 1 or −1. */

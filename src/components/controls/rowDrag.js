@@ -1,5 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 
+import { onTouchThread } from './onTouchThread';
+
 const EDGE = 28;
 const POINTS_PER_FRAME = 5;
 
@@ -21,25 +23,24 @@ export function createRowDrag({ area, onTravel, onDrop }) {
   }
 
   const stop = () => cancelAnimationFrame(frame);
-  const gesture = Gesture.Pan()
-    .runOnJS(true)
-    // It claims the finger as it lands: a quick first move would otherwise scroll the list.
-    .minDistance(0)
-    .onBegin((event) => {
+  // It claims the finger as it lands: a quick first move would otherwise scroll the list.
+  const gesture = onTouchThread(Gesture.Pan().minDistance(0), {
+    onBegin(event) {
       startY = fingerY = event.absoluteY;
       area.measureInWindow((x, top, width, height) => {
         view = { top, bottom: top + height };
       });
-    })
-    .onStart(() => {
+    },
+    onStart() {
       onTravel(0);
       scrollAtEdge();
-    })
-    .onUpdate((event) => {
+    },
+    onUpdate(event) {
       fingerY = event.absoluteY;
       onTravel(fingerY - startY);
-    })
-    .onEnd((event, succeeded) => onDrop(succeeded ? event.absoluteY - startY : 0))
-    .onFinalize(stop);
+    },
+    onEnd: (event, succeeded) => onDrop(succeeded ? event.absoluteY - startY : 0),
+    onFinalize: stop,
+  });
   return { gesture, stop };
 }

@@ -11,11 +11,12 @@ export function useFocusInside() {
     const stops = () => [...dialog.querySelectorAll(FOCUSABLE)];
     function wrap(event) {
       const order = event.shiftKey ? stops().reverse() : stops();
-      if (event.key !== 'Tab' || event.target !== order.at(-1)) return;
+      if (event.key !== 'Tab' || ![dialog, order.at(-1)].includes(event.target)) return;
       event.preventDefault();
       order[0].focus();
     }
-    if (!dialog.contains(document.activeElement)) stops()[0]?.focus();
+    dialog.tabIndex = -1;
+    if (!dialog.contains(document.activeElement)) dialog.focus();
     dialog.addEventListener('keydown', wrap, { capture: true });
     return () => opener?.focus({ preventScroll: true });
   }, [opener]);

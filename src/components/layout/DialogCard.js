@@ -56,6 +56,8 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: COLOR.glow,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   actions: { flexDirection: 'row', justifyContent: 'flex-end', gap: SPACE.sm },
 });

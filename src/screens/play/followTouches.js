@@ -1,5 +1,7 @@
 import { Gesture } from 'react-native-gesture-handler';
 
+import { onTouchThread } from '../../components/controls/onTouchThread';
+
 /**
  * A gesture that reports each finger to `down`, `move` and `up` as `(id, x, y)`. It never
  * activates, so it takes no touch from a control. Each landing also wakes the audio.
@@ -9,13 +11,13 @@ export function followTouches({ down, move, up }, { wake, top = 0 }) {
     for (const { id, x, y } of event.changedTouches) report(id, x, y - top);
   };
   const land = each(down);
-  return Gesture.Manual()
-    .runOnJS(true)
-    .onTouchesDown((event) => {
+  return onTouchThread(Gesture.Manual(), {
+    onTouchesDown(event) {
       land(event);
       wake();
-    })
-    .onTouchesMove(each(move))
-    .onTouchesUp(each(up))
-    .onTouchesCancelled(each(up));
+    },
+    onTouchesMove: each(move),
+    onTouchesUp: each(up),
+    onTouchesCancelled: each(up),
+  });
 }
