@@ -3,9 +3,16 @@ import path from 'node:path';
 
 import { generateSW } from 'workbox-build';
 
+// A new build waits until the old one's pages have closed, since they may still need its files. A
+// reload does not count as closing, so a page that finds one waiting as it opens switches to it.
 // A browser that refuses the worker, as some do in a private window, still plays online.
 const REGISTRATION = `<script>
   addEventListener('load', () => navigator.serviceWorker?.register('/sw.js').catch(() => {}));
+  navigator.serviceWorker?.getRegistration().then((registration) => {
+    if (!registration?.waiting) return;
+    navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
+    registration.waiting.postMessage({ type: 'SKIP_WAITING' });
+  }).catch(() => {});
 </script>`;
 
 /** Only a built page registers the worker, so the development server is never cached. */
@@ -22,13 +29,13 @@ export async function writeServiceWorker(site) {
     globPatterns: ['**/*'],
     globIgnores: ['metadata.json'],
     maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
+    // A file with a hash in its name can come from the browser's cache, and is not fetched twice.
+    dontCacheBustURLsMatching: /[0-9a-f]{32}\./,
     ignoreURLParametersMatching: [/./],
     swDest: path.join(site, 'sw.js'),
     inlineWorkboxRuntime: true,
     mode: 'production',
     sourcemap: false,
-    // A new build is fetched behind the running page, which is never reloaded under a player.
-    skipWaiting: true,
     clientsClaim: true,
     cleanupOutdatedCaches: true,
   });

@@ -128,6 +128,20 @@ describe('the Audio tab', () => {
     await expectText(app, 'late-blocks', /^\d+$/);
   });
 
+  test('offers the outputs that the browser names, and keeps playing if it refuses one', async () => {
+    const listInterface = () => {
+      const outputs = [{ kind: 'audiooutput', deviceId: 'gone', label: 'USB interface' }];
+      navigator.mediaDevices.enumerateDevices = async () => outputs;
+    };
+    const app = await openApp({ prepare: (page) => page.addInitScript(listInterface) });
+    await app.openTab('audio');
+    await app.tap('output-device-gone');
+    await app.page.getByText('Could not use that output').waitFor();
+    await expectText(app, 'routing-status', 'System default');
+    await holdChord(app);
+    await expectSound(app);
+  });
+
   test('says that routing is unavailable in a browser with no choice of output, which plays on', async () => {
     const app = await openApp({
       prepare: (page) => page.addInitScript(() => delete AudioContext.prototype.setSinkId),

@@ -45,3 +45,11 @@ test('a touch on a locked page reaches the grid, and is heard as soon as it lift
     expect(await read('document.body.innerText')).not.toMatch(/Tap to start/i);
   });
 });
+
+test('a browser with no AudioWorklet shows the grid, and says why it is silent', async () => {
+  const { page } = await openApp({
+    prepare: (blank) => blank.addInitScript(() => delete window.AudioWorkletNode),
+  });
+  await page.getByText('This page cannot make sound').waitFor();
+  expect(await page.getByText('The browser has no AudioWorklet').count()).toBe(1);
+});

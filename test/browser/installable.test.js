@@ -40,22 +40,36 @@ test('after one visit the app opens and plays with the server gone', async () =>
   await eventually(async () => expect(rms((await app.ear.hear()).left)).toBeGreaterThan(0.01));
 });
 
-test('a new build is fetched during one launch, and runs from the next', async () => {
-  const app = await visitOnce();
-  const page = path.join(site, 'index.html');
-  writeFileSync(page, readFileSync(page, 'utf8').replace('<body', '<body data-build="new"'));
-  await writeServiceWorker(site);
+describe('a new build', () => {
+  /** Publishes a build that lacks one of the old one's files, and launches once to fetch it. */
+  async function fetchNewBuild() {
+    const app = await visitOnce();
+    const page = path.join(site, 'index.html');
+    writeFileSync(page, readFileSync(page, 'utf8').replace('<body', '<body data-testid="new"'));
+    rmSync(path.join(site, 'icons', 'maskable-512.png'));
+    await writeServiceWorker(site);
 
-  async function launch() {
     await app.restart();
-    return app.page.evaluate(() => document.body.dataset.build ?? 'old');
+    const isWaiting = async () => Boolean((await navigator.serviceWorker.ready).waiting);
+    await eventually(async () => expect(await app.page.evaluate(isWaiting)).toBe(true), 60000);
+    return app;
   }
-  await app.page.addInitScript(() =>
-    navigator.serviceWorker.addEventListener('controllerchange', () => (window.isUpdated = true))
-  );
-  expect(await launch()).toBe('old');
-  await app.page.waitForFunction(() => window.isUpdated, null, { timeout: 60000 });
-  expect(await launch()).toBe('new');
+
+  test('takes no file from the running page, and runs after a reload', async () => {
+    const { page, find } = await fetchNewBuild();
+    expect(await find('new').count()).toBe(0);
+    expect(await page.evaluate(async () => (await fetch('/icons/maskable-512.png')).ok)).toBe(true);
+    await page.reload({ waitUntil: 'commit' });
+    await find('new').getByTestId('grid').waitFor();
+  });
+
+  test('runs from the next launch', async () => {
+    const app = await fetchNewBuild();
+    await app.page.close();
+    const page = await app.context.newPage();
+    await page.goto(server.url, { waitUntil: 'commit' });
+    await page.getByTestId('new').getByTestId('grid').waitFor();
+  });
 });
 
 test('Chromium reads the manifest, and each icon has the size that it states', async () => {

@@ -114,6 +114,34 @@ test('a stream that the system has taken away is replaced, and the held note goe
   expect(centsFromA4()).toBeLessThan(0.1);
 });
 
+test('an output that stops unannounced and cannot restart ends the notes, and is tried once', async () => {
+  const { session, endNotes, status } = await launch();
+  const refusing = jest.spyOn(phoneAudio, 'allowsOutput').mockReturnValue(false);
+  phoneAudio.loseStreams();
+  await wait(5000);
+  refusing.mockRestore();
+  expect([status(), phoneAudio.contexts.length]).toEqual(['interrupted', 2]);
+  expect(endNotes).toHaveBeenCalledTimes(1);
+  session.wake();
+  await wait();
+  expect(status()).toBe('running');
+});
+
+test('a throw in the callback gives one silent block and one notice, and the note goes on', async () => {
+  const { engine, notices } = await launch();
+  engine.noteOn(1, 440, 1);
+  phoneAudio.listen(1);
+  const broken = jest.spyOn(performance, 'now').mockImplementation(() => {
+    throw new Error('No clock');
+  });
+  const { left, right } = phoneAudio.listen(0.001);
+  broken.mockRestore();
+  expect([left, right].map(peak)).toEqual([0, 0]);
+  expect(centsFromA4()).toBeLessThan(0.1);
+  await wait(2000);
+  expect(notices()).toMatchObject([{ id: 1, detail: 'Error: No clock' }]);
+});
+
 test('notes that ended long ago do not sound again on a new output', async () => {
   const { engine } = await launch();
   engine.setParams({ ...params, releaseMs: 20 });

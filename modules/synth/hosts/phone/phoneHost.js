@@ -55,7 +55,7 @@ export function createPhoneHost() {
     if (context.state !== 'running' || context.sampleRate !== deviceRate()) core.askToResume();
   }
 
-  async function resume() {
+  async function play() {
     await session.activate(wantedFrames);
     if (output && output.context.sampleRate !== deviceRate()) await close();
     // A stream that the system has taken away cannot be resumed, only replaced.
@@ -68,6 +68,13 @@ export function createPhoneHost() {
     core.show({ status: 'running' });
     watchTimer ??= setInterval(watch, WATCH_MS);
   }
+
+  // An output that stops and will not start again has been taken, whether or not we were told.
+  const resume = () =>
+    play().catch((error) => {
+      if (status() === 'running') core.interrupt();
+      throw error;
+    });
 
   async function suspend() {
     core.show({ status: 'suspended' });

@@ -6,7 +6,7 @@ class SynthProcessor extends AudioWorkletProcessor {
     this.kernel = createLiveKernel({
       sampleRate,
       bufferFrames: processorOptions.bufferFrames,
-      // A worklet has no finer clock. Its rounding averages out over many blocks.
+      // A worklet has no finer clock.
       now: Date.now,
       tickMs: 1,
       report: (health) => this.port.postMessage(health),

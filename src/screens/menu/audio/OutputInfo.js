@@ -4,7 +4,6 @@ import AudioSetting from './AudioSetting';
 import Reading from './Reading';
 
 const STATUS_WORDS = {
-  starting: { value: 'Starting' },
   locked: { value: 'Waiting', note: 'A browser starts the sound after the first tap.' },
   interrupted: { value: 'Interrupted', note: 'A call or another app has taken the sound.' },
   suspended: { value: 'Off', note: 'The built-in sound is turned off on the MIDI tab.' },
@@ -20,7 +19,7 @@ export default function OutputInfo() {
   const { status, problem, sampleRate, bufferFrames, canChooseBuffer } = useStoreValue(audio);
   return (
     <>
-      {status !== 'running' && (
+      {status in STATUS_WORDS && (
         <Reading label="Sound" testID="audio-status" note={problem} {...STATUS_WORDS[status]} />
       )}
       {['failed', 'interrupted'].includes(status) && (
