@@ -86,7 +86,13 @@ export function buildWav({
   return chunk(container, body, { bigEndian, padded: false });
 }
 
-const DIRECTORY_FIELDS = { flags: [8, 2], method: [10, 2], packedSize: [20, 4], size: [24, 4] };
+const DIRECTORY_FIELDS = {
+  flags: [8, 2],
+  method: [10, 2],
+  crc: [16, 4],
+  packedSize: [20, 4],
+  size: [24, 4],
+};
 
 /** A copy of a zip whose directory says something else of its last entry. */
 export function misstate(zip, fields) {

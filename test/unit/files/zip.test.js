@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { crc32, deflateRawSync } from 'node:zlib';
+import * as fc from 'fast-check';
 import { Zip, ZipDeflate, zipSync } from 'fflate';
 
 import { causeOf, firstWaveIn, readFile } from '../../support/importing';
@@ -49,6 +51,25 @@ test.each([
   ['as the last of 1,000 entries', zipSync({ ...textFiles(999), 'saw.wav': saw })],
 ])('a wave in a zip is the same as a bare one: %s', async (_, zip) => {
   expect(await firstWaveIn(zip, 'pack.bin')).toEqual(await firstWaveIn(saw));
+});
+
+test('however zlib deflates a wave, it comes out the same', async () => {
+  const deflating = fc.record({
+    level: fc.nat(9),
+    memLevel: fc.integer({ min: 1, max: 9 }),
+    strategy: fc.nat(4),
+  });
+  const check = async (options, harmonic, bits, tagBytes) => {
+    const before = [chunk('id3 ', noise(tagBytes))];
+    const wav = buildWav({ channels: [sineCycle(harmonic + 1)], bits, before });
+    const stored = zipSync({ wav: deflateRawSync(wav, options) }, { level: 0 });
+    const zip = misstate(stored, { method: 8, size: wav.length, crc: crc32(wav) });
+    expect(largestError(await firstWaveIn(zip), await firstWaveIn(wav))).toBe(0);
+  };
+  await fc.assert(
+    fc.asyncProperty(deflating, fc.nat(63), fc.constantFrom(8, 16, 24), fc.nat(20000), check),
+    { seed: 2, numRuns: 60 }
+  );
 });
 
 test('a Zip64 file that Info-ZIP wrote is read', async () => {

@@ -22,10 +22,9 @@ const mostPackedBytes = (bytes) => 2 * bytes + 65 * 1024;
 const RAW_BLOCK_HEADER_BYTES = 5;
 const BLOCK_TYPE_BITS = 0b110;
 
-const firstStepBytes = (packed) =>
-  packed[0] & BLOCK_TYPE_BITS
-    ? INFLATE_STEP_BYTES
-    : RAW_BLOCK_HEADER_BYTES + numbersIn(packed).u16(1);
+/** The length of the raw block that a stream starts with, or 0. */
+const leadingRawBytes = (packed) =>
+  packed[0] & BLOCK_TYPE_BITS ? 0 : RAW_BLOCK_HEADER_BYTES + numbersIn(packed).u16(1);
 
 async function readPacked(source, entry, length) {
   if (entry.encrypted) throw unsupported('It is protected by a password');
@@ -47,8 +46,9 @@ async function inflate(packed, length, pace) {
     bytes.set(wanted, filled);
     filled += wanted.length;
   });
+  const step = Math.min(INFLATE_STEP_BYTES, Math.ceil(length / 2));
   for (let start = 0, end; start < packed.length && filled < length; start = end) {
-    end = start ? start + INFLATE_STEP_BYTES : firstStepBytes(packed);
+    end = start ? start + step : leadingRawBytes(packed) || step;
     try {
       stream.push(packed.subarray(start, end));
     } catch {
