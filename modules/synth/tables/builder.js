@@ -7,8 +7,8 @@ const WORK_PER_SLICE = 24000;
 const WORK_PER_BUILT_SAMPLE = 3;
 // The engine does not know the kernel's rate. A new note fills these bands at 44.1 and 48 kHz.
 const LIKELY_TOPS_HZ = [21200, 23080];
-// A fuller table would hold a note up for too long. Below B1, the top harmonics follow in their turn.
-const HURRIED_HARMONICS = 256;
+// A fuller cycle would hold a note up, so a low one starts on this many and gains the rest a slice later.
+const DRAFT_HARMONICS = 64;
 
 /**
  * Keeps the kernel's tables in step with the patch, a slice of work at a time, since it shares its
@@ -17,7 +17,7 @@ const HURRIED_HARMONICS = 256;
 export function createTableBuilder({ send, defer }) {
   // In the order of their turns. A level that is already waiting keeps its place when the patch
   // changes again, so that a moving slider starves none.
-  const staleLevels = new Set();
+  let staleLevels = new Set();
   let recipe = {};
   let work = 0;
   let isScheduled = false;
@@ -25,8 +25,8 @@ export function createTableBuilder({ send, defer }) {
   const countBuilt = (cycle) => (work += WORK_PER_BUILT_SAMPLE * cycle.length);
 
   function build(level, limit = Infinity) {
-    const harmonics = LEVEL_HARMONICS[level];
     const { wave, octaveHarmonic, fifthHarmonic } = recipe;
+    const harmonics = LEVEL_HARMONICS[level];
     const { samples, cycles } = mixTable(
       (highest) => wave.cycleWithin(highest, countBuilt),
       Math.min(harmonics, limit),
@@ -61,13 +61,16 @@ export function createTableBuilder({ send, defer }) {
       schedule();
     },
 
-    /** Lets the table of a note that starts now jump the queue, within one slice's worth of work. */
+    /** Lets the table of a note that starts now jump the queue. A slice's worth is done at once. */
     hurry(hz, height, params) {
       if (staleLevels.size === 0) return;
-      for (const topHz of LIKELY_TOPS_HZ) {
-        const top = topHz / hz;
-        const level = levelWithin(highestHarmonic(top, fmDepth(params, height, top)), 0);
-        if (staleLevels.has(level) && work < WORK_PER_SLICE) build(level, HURRIED_HARMONICS);
+      const levels = LIKELY_TOPS_HZ.map((topHz) => topHz / hz)
+        .map((top) => levelWithin(highestHarmonic(top, fmDepth(params, height, top)), 0))
+        .filter((level) => staleLevels.has(level));
+      staleLevels = new Set([...levels, ...staleLevels]);
+      for (const level of new Set(levels)) {
+        const isBuilt = recipe.wave.hasCycle(LEVEL_HARMONICS[level]);
+        if (work < WORK_PER_SLICE) build(level, isBuilt ? Infinity : DRAFT_HARMONICS);
       }
     },
   };

@@ -12,6 +12,7 @@ function createWave(findSpectrum, startCycles) {
   let spectrum = null;
   return {
     startCycles,
+    hasCycle: (harmonics) => cycles.has(harmonics),
     /** The fullest cycle with no harmonic above `limit`. `onBuild(cycle)` reports new work. */
     cycleWithin(limit, onBuild) {
       spectrum ??= findSpectrum();

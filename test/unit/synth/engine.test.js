@@ -175,12 +175,25 @@ test.each([44100, 96000])('a new kernel at %d Hz takes up the held notes, in tun
 });
 
 describe('tables', () => {
-  test.each([41.2, 220, 3000])('a first note at %d Hz is bright before any slice has run', (hz) => {
-    const { engine, play } = openRemote({ wave: 'saw' });
+  /** The harmonic nearest below `topHz`, where a true saw has 1. */
+  function trebleOf(sound, hz, topHz) {
+    const heard = spectrum(sound, RATE);
+    const harmonic = Math.floor(topHz / hz);
+    return (harmonic * amplitudeAt(heard, harmonic * hz)) / amplitudeAt(heard, hz);
+  }
+
+  test.each([
+    [41.2, 2500],
+    [220, 14000],
+    [3000, 14000],
+  ])('a first note of %d Hz reaches %d Hz at once, and 14 kHz after one slice', (hz, topHz) => {
+    // A new engine makes a new custom wave, so none of its cycles has been built before.
+    const { engine, play, tasks } = openRemote({ wave: 'custom' });
+    engine.setWaveform(Float32Array.from({ length: 2048 }, (_, i) => 1 - i / 1024));
     engine.noteOn(1, hz, 1);
-    const heard = spectrum(play(0.5), RATE);
-    const top = Math.floor(10000 / hz);
-    expect((top * amplitudeAt(heard, top * hz)) / amplitudeAt(heard, hz)).toBeCloseTo(1, 1);
+    expect(trebleOf(play(0.5), hz, topHz)).toBeGreaterThan(0.99);
+    tasks.shift()();
+    expect(trebleOf(play(0.5), hz, 14000)).toBeGreaterThan(0.99);
   });
 
   test('a slider that never rests reaches even the lowest note, and its last value stays', () => {
