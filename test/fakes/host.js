@@ -1,20 +1,11 @@
-import { createSignal } from '../../src/utils/signal';
+import { createHostCore } from '../../modules/synth/hosts/hostCore';
 import { createStore } from '../../src/utils/store';
 import { createFakeEngine } from './engine';
 
 /** An audio host with no device. Give it an offline synthesizer's engine to hear what it plays. */
 export function createFakeHost({ engine = createFakeEngine(), sampleRate = 48000 } = {}) {
-  const { getState, setState, subscribe } = createStore({
-    status: 'starting',
-    sampleRate,
-    bufferFrames: 256,
-    canChooseBuffer: true,
-    loadPercent: 0,
-    lateBlocks: 0,
-  });
-  const interruptions = createSignal();
-  const resumeRequests = createSignal();
-  const faults = createSignal();
+  const core = createHostCore({ defer() {} });
+  core.show({ sampleRate, bufferFrames: 256, canChooseBuffer: true });
   let isBusy = false;
 
   async function enter(status, call) {
@@ -24,16 +15,12 @@ export function createFakeHost({ engine = createFakeEngine(), sampleRate = 48000
     await Promise.resolve();
     isBusy = false;
     if (status === 'running' && host.refusal) throw host.refusal;
-    setState({ status });
+    core.show({ status });
   }
 
   const host = {
+    ...core.face,
     engine,
-    getState,
-    subscribe,
-    onInterruption: interruptions.subscribe,
-    onResumeNeeded: resumeRequests.subscribe,
-    onFault: faults.subscribe,
     start: ({ bufferFrames }) => enter('running', `start ${bufferFrames}`),
     resume: () => enter('running', 'resume'),
     suspend: () => enter('suspended', 'suspend'),
@@ -41,12 +28,8 @@ export function createFakeHost({ engine = createFakeEngine(), sampleRate = 48000
     calls: [],
     /** While this is an error, the device refuses to start. */
     refusal: null,
-    interrupt() {
-      setState({ status: 'interrupted' });
-      interruptions.emit();
-    },
-    endInterruption: () => resumeRequests.emit(),
-    fault: faults.emit,
+    interrupt: core.interrupt,
+    endInterruption: core.askToResume,
   };
   return host;
 }
