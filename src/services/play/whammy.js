@@ -44,6 +44,7 @@ export function createWhammy(initialMode) {
     },
     /** A finger that is still on the strip bends on from where it is. */
     recentre(nextMode = mode) {
+      if (nextMode !== mode) touched = false;
       mode = nextMode;
       landing = position;
       amount = 0;
