@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Label from '../../components/Label';
-import { SPACE } from '../../constants/theme';
+import { COLOR, SPACE } from '../../constants/theme';
 
 /** `children` sit at its right end. */
 export default function ListHeading({ text, count, children }) {
@@ -9,7 +9,11 @@ export default function ListHeading({ text, count, children }) {
     <View style={styles.row}>
       <View role="heading" aria-level={2} accessible style={styles.heading}>
         <Label kind="title">{text}</Label>
-        {count > 0 && <Label kind="value">{count}</Label>}
+        {count > 0 && (
+          <Label kind="label" style={styles.count}>
+            {count}
+          </Label>
+        )}
       </View>
       {children}
     </View>
@@ -24,4 +28,5 @@ const styles = StyleSheet.create({
     gap: SPACE.sm,
     paddingHorizontal: SPACE.sm,
   },
+  count: { color: COLOR.teal },
 });

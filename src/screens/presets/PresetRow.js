@@ -19,7 +19,7 @@ const summaryOf = (params) =>
 function PresetRow({ preset, testID, onActions }) {
   const { presets } = useLibrary();
   const current = useStoreValue(usePatch(), ({ presetId }) => presetId === preset.id);
-  const noteLines = useWindowDimensions().fontScale > 1.2 ? 1 : 2;
+  const noteLines = useWindowDimensions().fontScale > 1.1 ? 1 : 2;
   const details = preset.isFactory
     ? { icon: Lock, iconLabel: 'locked', tag: preset.category, note: preset.hint, noteLines }
     : { note: summaryOf(preset.params) };

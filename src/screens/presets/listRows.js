@@ -4,7 +4,7 @@ const HEIGHTS = {
   userHeading: 44,
   user: 48,
   factoryHeading: 32,
-  factory: 60,
+  factory: 56,
   message: 40,
   remark: 20,
 };
