@@ -56,7 +56,7 @@ export default function NumberControl({ field, value, onChange, testID }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { width: 90 },
+  name: { width: 96 },
   slider: { flex: 1 },
   readout: { minWidth: 72, alignItems: 'flex-end', justifyContent: 'center' },
 });

@@ -23,7 +23,9 @@ export default function Messages({ hinting }) {
           <Label kind="value">
             {hint.number}/{hint.count}
           </Label>
-          <Label kind="note" style={styles.hintText}>{hint.text}</Label>
+          <Label kind="note" style={styles.hintText}>
+            {hint.text}
+          </Label>
         </View>
       )}
     </View>

@@ -36,7 +36,8 @@ const emsOf = (text) =>
  */
 export function fitLabel({ text, octave = '', tone }, { padWidth, padHeight, gap }) {
   if (!text) return null;
-  const largest = clamp(Math.min(padWidth, padHeight) / 4, 14, 22) * (tone === 'dark' ? 0.8 : 1);
+  const roomy = Math.min(clamp(Math.min(padWidth, padHeight) / 4, 14, 22), 0.62 * padWidth);
+  const largest = Math.max(SMALLEST_TEXT, roomy * (tone === 'dark' ? 0.8 : 1));
   const halves = /^(.+)([+−]\d+)$/.exec(text)?.slice(1) ?? [text];
   const candidates = [
     { lines: [text], octave: String(octave) },
