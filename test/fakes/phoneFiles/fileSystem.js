@@ -113,6 +113,18 @@ class FileSystemFile extends FileSystemPath {
     return openHandle(pathOf(this.uri), mode);
   }
 
+  async text() {
+    insist(this.exists, 'No such file');
+    return disk.get(this.uri).toString();
+  }
+
+  write(content, { append = false } = {}) {
+    insist(!disk.isFull, 'No space left on device');
+    if (!this.exists) this.create();
+    const earlier = append ? [disk.get(this.uri)] : [];
+    disk.put(this.uri, Buffer.concat([...earlier, Buffer.from(content)]));
+  }
+
   async copy(destination, { overwrite = false } = {}) {
     await Promise.resolve();
     insist(this.exists, 'Permission Denial');
