@@ -18,10 +18,10 @@ const asShare = (value) => clamp(value, 0, 1) || 0;
 /**
  * The synthesizer as the touch thread sees it. `send(channel, payload)` takes the present state of
  * one of the kernel's channels; only the latest of each has to arrive. `defer(task)` runs a slice of
- * table work later.
+ * table work later. `copy(array)` keeps a payload apart from the changes that follow it.
  */
-export function createEngine({ send, defer = (task) => task() }) {
-  const slots = createNoteSlots((payload) => send('voices', payload));
+export function createEngine({ send, defer = (task) => task(), copy = (array) => array.slice() }) {
+  const slots = createNoteSlots((payload) => send('voices', payload), copy);
   const tables = createTableBuilder({ send, defer });
   let sound = {};
   let monoOut = false;

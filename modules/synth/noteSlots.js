@@ -11,14 +11,14 @@ import {
 } from './kernel/protocol';
 
 /** The engine's side of the `voices` channel. Each change is published at once, as a whole. */
-export function createNoteSlots(publish) {
+export function createNoteSlots(publish, copy) {
   const notes = new Float64Array(NOTE_SLOTS * SLOT_SIZE);
   // Voice id to `{ slot, baseHz }`, with the note that ended or started longest ago first.
   const listed = new Map();
   let newestSerial = 0;
   let silences = 0;
 
-  const commit = () => publish({ notes: notes.slice(), newestSerial, silences });
+  const commit = () => publish({ notes: copy(notes), newestSerial, silences });
 
   function write(note, field, value) {
     if (notes[note.slot + field] === value) return;
