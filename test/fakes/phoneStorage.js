@@ -1,6 +1,3 @@
-import { readFileSync } from 'node:fs';
-import { Platform } from 'react-native';
-
 export const database = { rows: new Map(), badKey: null, isFull: false };
 
 /** The native half of AsyncStorage, with the failures of its Android source. */
@@ -17,30 +14,4 @@ export const RNCAsyncStorage = {
     pairs.forEach(([key, text]) => database.rows.set(key, text));
     return callback();
   },
-};
-
-const BUNDLE = Platform.select({
-  ios: { given: '/Bundle/Quartal.app', root: 'file:///Bundle/Quartal.app/' },
-  android: { given: 'asset://', root: 'asset:///' },
-});
-
-class BundlePath {
-  constructor(uri) {
-    this.uri = uri.startsWith('/') ? `file://${uri}` : uri;
-  }
-
-  validatePath() {}
-
-  async text() {
-    if (this.uri !== `${BUNDLE.root}factory-presets.json`)
-      throw new Error(`No file at ${this.uri}`);
-    return readFileSync(require.resolve('../../assets/factory-presets.json'), 'utf8');
-  }
-}
-
-/** The native half of expo-file-system, as far as the app's own bundle goes. */
-export const FileSystem = {
-  FileSystemFile: BundlePath,
-  FileSystemDirectory: BundlePath,
-  bundleDirectory: BUNDLE.given,
 };

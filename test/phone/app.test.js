@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Linking } from 'react-native';
+import { BackHandler, DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
@@ -10,6 +10,7 @@ import { phoneAudio } from '../fakes/phoneAudio';
 import { disk } from '../fakes/phoneFiles/fileSystem';
 import { centroidHz, centsBetween, peak, pitchHz } from '../support/measure';
 import { createMidiReceiver } from '../support/midiReceiver';
+import { ENDPOINT } from '../support/phoneIo';
 
 jest.mock('../../modules/quartal-io/nativeIo', () => require('../fakes/quartalIo').mockNativeIo());
 jest.mock(
@@ -19,13 +20,7 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock')
 );
-jest.mock('expo-file-system', () => {
-  const { FileSystem } = require('../fakes/phoneFiles/fileSystem');
-  jest
-    .spyOn(require('expo-modules-core'), 'requireNativeModule')
-    .mockReturnValueOnce({ ...FileSystem, bundleDirectory: 'file:///Quartal.app/' });
-  return jest.requireActual('expo-file-system');
-});
+jest.mock('expo-modules-core', () => require('../fakes/phoneFiles').mockExpoModules());
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.useFakeTimers();
 
@@ -34,7 +29,10 @@ const TOUCH_EVENTS = { down: 1, move: 2, up: 3, cancel: 4 };
 
 async function settle() {
   await act(() => jest.advanceTimersByTimeAsync(100));
-  expect(screen.queryAllByTestId('notice')).toHaveLength(0);
+  const notices = screen
+    .queryAllByTestId('notice')
+    .flatMap((card) => within(card).getAllByText(/./));
+  expect(notices.map((line) => line.props.children)).toEqual([]);
 }
 
 function gestureOf(testID) {
@@ -68,10 +66,6 @@ function hear(afterSeconds = 0.1) {
 const complaints = ['error', 'warn'].map((level) => jest.spyOn(console, level));
 
 disk.reset();
-disk.put(
-  'file:///Quartal.app/factory-presets.json',
-  JSON.stringify(require('../../assets/factory-presets.json'))
-);
 Linking.getInitialURL.mockResolvedValue(null);
 // The app starts as it is imported, so the phone is made ready first.
 const App = require('../../App').default;
@@ -130,6 +124,20 @@ test.each([
   roots.forEach((root) => expect(root.findAllByType(GestureHandlerRootView)).toHaveLength(1));
 });
 
+test('iOS alone offers its own MIDI source, and says how to allow the local network', async () => {
+  const isIos = Platform.OS === 'ios';
+  const advice = () => screen.queryAllByText(/turn on Local Network/);
+  await tap('open-midi');
+  expect(screen.queryAllByTestId('control-virtualSource')).toHaveLength(Number(isIos));
+  expect(advice()).toHaveLength(0);
+  if (!isIos) return;
+
+  act(() => nativeIo.phone.emit('onLocalNetworkChange', { refused: true }));
+  expect(advice()).toHaveLength(1);
+  act(() => nativeIo.phone.emit('onLocalNetworkChange', { refused: false }));
+  expect(advice()).toHaveLength(0);
+});
+
 test('Back closes a dialog, then the panel, and then belongs to the system', async () => {
   const handlers = [];
   jest.spyOn(BackHandler, 'addEventListener').mockImplementation((name, handler) => {
@@ -148,9 +156,7 @@ test('Back closes a dialog, then the panel, and then belongs to the system', asy
 
 test('a screen that throws stops the sound and the MIDI, and the instrument comes back', async () => {
   await tap('open-midi');
-  act(() =>
-    nativeIo.phone.setEndpoints([{ handle: '7', id: '7', name: 'Synth', kind: 'hardware' }])
-  );
+  act(() => nativeIo.phone.setEndpoints([ENDPOINT[Platform.OS]('7', 'Synth')]));
   await settle();
   await tap('midi-destination-0');
   await touch('down', 0, 2, 3);

@@ -4,17 +4,7 @@ import { files } from '../../src/services/device/files';
 import { disk, DOCUMENTS } from '../fakes/phoneFiles/fileSystem';
 import { ExpoSharing, sheets } from '../fakes/phoneFiles/sheets';
 
-jest.mock('expo-modules-core', () => {
-  const core = jest.requireActual('expo-modules-core');
-  const standIns = {
-    ...require('../fakes/phoneFiles/fileSystem'),
-    ...require('../fakes/phoneFiles/sheets'),
-  };
-  return {
-    ...core,
-    requireNativeModule: (name) => standIns[name] ?? core.requireNativeModule(name),
-  };
-});
+jest.mock('expo-modules-core', () => require('../fakes/phoneFiles').mockExpoModules());
 
 const BYTES = [10, 11, 12, 13, 14];
 const preset = (name) => ({

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import factory from '../../assets/factory-presets.json';
 import { readFactoryPresets } from '../../src/services/device/factoryPresets';
 import { keyValue } from '../../src/services/device/keyValue';
+import { disk } from '../fakes/phoneFiles/fileSystem';
 import { database } from '../fakes/phoneStorage';
 import { openLibrary, testSnapshot } from '../support/library';
 
@@ -13,18 +14,11 @@ jest.mock('@react-native-async-storage/async-storage', () => {
   return jest.requireActual('@react-native-async-storage/async-storage');
 });
 
-jest.mock('expo-modules-core', () => {
-  const core = jest.requireActual('expo-modules-core');
-  const { FileSystem } = require('../fakes/phoneStorage');
-  return {
-    ...core,
-    requireNativeModule: (name) =>
-      name === 'FileSystem' ? FileSystem : core.requireNativeModule(name),
-  };
-});
+jest.mock('expo-modules-core', () => require('../fakes/phoneFiles').mockExpoModules());
 
 const launch = () => openLibrary({ keyValue, readFactoryPresets });
 
+beforeAll(disk.reset);
 beforeEach(() => Object.assign(database, { rows: new Map(), badKey: null, isFull: false }));
 
 test(`first run on ${Platform.OS} reads the factory presets from the app's bundle`, async () => {

@@ -1,27 +1,7 @@
 import { takeStore } from '../../src/services/device/takeStore';
 import { disk, DOCUMENTS } from '../fakes/phoneFiles/fileSystem';
 
-jest.mock('expo-modules-core', () => {
-  const core = jest.requireActual('expo-modules-core');
-  const fake = require('../fakes/phoneFiles/fileSystem');
-  class FileSystemFile extends fake.FileSystem.FileSystemFile {
-    async text() {
-      return fake.disk.get(this.uri).toString();
-    }
-
-    write(text, { append = false } = {}) {
-      if (fake.disk.isFull) throw new Error('No space left on device');
-      fake.disk.put(this.uri, append ? fake.disk.get(this.uri).toString() + text : text);
-    }
-  }
-  return {
-    ...core,
-    requireNativeModule: (name) =>
-      name === 'FileSystem'
-        ? { ...fake.FileSystem, FileSystemFile }
-        : core.requireNativeModule(name),
-  };
-});
+jest.mock('expo-modules-core', () => require('../fakes/phoneFiles').mockExpoModules());
 
 beforeEach(disk.reset);
 

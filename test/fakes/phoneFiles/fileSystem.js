@@ -1,4 +1,8 @@
+import { readFileSync } from 'node:fs';
+import { basename } from 'node:path';
 import { Platform } from 'react-native';
+
+import { expo } from '../../../app.json';
 
 // The native half of expo-file-system, with the rules of its Swift and Kotlin sources. The
 // library's own JavaScript runs on top of it.
@@ -9,6 +13,9 @@ const HOME = isAndroid ? '/data/user/0/app.quartal' : '/var/mobile/Containers/Da
 export const CACHE = `file://${HOME}/${isAndroid ? 'cache' : 'Library/Caches'}/`;
 export const DOCUMENTS = `file://${HOME}/${isAndroid ? 'files' : 'Documents'}/`;
 
+const BUNDLE = isAndroid ? 'asset://' : '/private/var/containers/Bundle/Application/B2/Quartal.app';
+const { embeddedFiles } = expo.plugins.find(([name]) => name.includes('quartal-io'))[1];
+
 const FOLDER = Symbol('folder');
 const entries = new Map();
 
@@ -17,7 +24,7 @@ function insist(condition, message) {
 }
 
 function pathOf(uri) {
-  if (uri.startsWith('content:')) return uri;
+  if (/^(content|asset):/.test(uri)) return uri;
   insist(uri.startsWith('file:'), `Not a file: ${uri}`);
   // java.net.URI.create
   insist(
@@ -26,6 +33,8 @@ function pathOf(uri) {
   );
   return decodeURIComponent(new URL(uri).pathname).replace(/^\/private|\/$/g, '');
 }
+
+const asUri = (path) => path.replace(/^\//, 'file:///');
 
 const parentOf = (path) => path.slice(0, path.lastIndexOf('/'));
 
@@ -46,6 +55,11 @@ export const disk = {
     entries.clear();
     Object.assign(disk, { openHandles: 0, isFull: false });
     [CACHE, DOCUMENTS].forEach((uri) => entries.set(pathOf(uri), FOLDER));
+    for (const file of embeddedFiles)
+      disk.put(
+        asUri(`${BUNDLE}/${basename(file)}`),
+        readFileSync(require.resolve(`../../../${file}`))
+      );
   },
 };
 
@@ -107,6 +121,16 @@ class FileSystemFile extends FileSystemPath {
     disk.put(this.uri, []);
   }
 
+  async text() {
+    insist(this.exists, 'No such file');
+    return disk.get(this.uri).toString();
+  }
+
+  write(text, { append = false } = {}) {
+    insist(!disk.isFull, 'No space left on device');
+    disk.put(this.uri, append ? disk.get(this.uri) + text : text);
+  }
+
   open(mode = 'rw') {
     insist(!this.uri.startsWith('content:'), 'File handle is not supported');
     insist(this.exists, 'No such file');
@@ -136,7 +160,7 @@ class FileSystemFile extends FileSystemPath {
 class FileSystemDirectory extends FileSystemPath {
   constructor(uri) {
     super();
-    this.uri = uri.replace(/\/?$/, '/');
+    this.uri = uri === 'asset://' ? 'asset:///' : asUri(uri).replace(/\/?$/, '/');
   }
 
   create({ intermediates = false } = {}) {
@@ -161,6 +185,7 @@ class FileSystemDirectory extends FileSystemPath {
 export const FileSystem = {
   FileSystemFile,
   FileSystemDirectory,
+  bundleDirectory: BUNDLE,
   cacheDirectory: CACHE,
   documentDirectory: DOCUMENTS,
 };
