@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useInstrument } from '../../contexts';
+import { inNextFrame } from './inNextFrame';
 
 /** Copies of the held voices, renewed at most once a frame and never inside a touch event. */
 export function useVoices() {
@@ -17,7 +18,7 @@ export function useVoices() {
     }
 
     function change() {
-      frame ??= requestAnimationFrame(draw);
+      frame ??= inNextFrame(draw);
     }
 
     const stop = instrument.listen({
