@@ -106,6 +106,19 @@ test.each([true, false])(
   }
 );
 
+test('a stream that is still starting is left alone, however soon the sound is asked for again', async () => {
+  const { engine, lifecycle: app, notices } = await launch();
+  app.toBackground();
+  await wait();
+  app.toForeground();
+  await wait(5);
+  phoneAudio.endCall();
+  await wait(1000);
+  engine.noteOn(1, 440, 1);
+  expect(centsFromA4()).toBeLessThan(0.1);
+  expect([phoneAudio.contexts.length, notices()]).toEqual([1, []]);
+});
+
 test('a stream that the system has taken away is replaced, and the held note goes on', async () => {
   const { engine } = await launch();
   engine.noteOn(1, 440, 1);

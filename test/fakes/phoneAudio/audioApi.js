@@ -3,6 +3,8 @@ import { createWorkletSource } from './workletSource';
 
 const FOCUS_KINDS = ['gain', 'gainTransient', 'gainTransientExclusive', 'gainTransientMayDuck'];
 
+const ANDROID_START_MS = 50;
+
 export const AudioManager = {
   disableSessionManagement() {
     device.calls.push('disableSessionManagement');
@@ -28,6 +30,7 @@ export function AudioContext({ sampleRate }) {
   const destination = {};
   let source = null;
   let isLost = false;
+  let startedAtMs = 0;
 
   const driver = {
     sampleRate,
@@ -41,20 +44,28 @@ export function AudioContext({ sampleRate }) {
   device.calls.push('createContext');
   device.contexts.push(driver);
 
+  const isStarting = () =>
+    !device.isIos() && driver.state === 'running' && Date.now() - startedAtMs < ANDROID_START_MS;
+
   function startDriver() {
-    if (driver.state !== 'closed' && !isLost && device.allowsOutput()) driver.state = 'running';
+    // AAudio refuses to start a stream twice, and the library then feeds it silence for good.
+    if (isStarting()) driver.stopDriver({ forGood: true });
+    if (driver.state !== 'suspended' || isLost || !device.allowsOutput()) return;
+    driver.state = 'running';
+    startedAtMs = Date.now();
   }
 
   return {
     sampleRate,
     destination,
     get state() {
-      return driver.state;
+      return isStarting() ? 'suspended' : driver.state;
     },
     createWorkletSourceNode(callback, runtime) {
       if (runtime !== 'AudioRuntime') throw new Error('The interface’s runtime would make us wait');
       if (source) throw new Error('A second worklet node would race the first on their runtime');
-      source = createWorkletSource({ callback, destination, onStart: startDriver });
+      const onStart = () => startedAtMs === 0 && startDriver();
+      source = createWorkletSource({ callback, destination, onStart });
       return source.node;
     },
     async resume() {

@@ -121,16 +121,6 @@ class FileSystemFile extends FileSystemPath {
     disk.put(this.uri, []);
   }
 
-  async text() {
-    insist(this.exists, 'No such file');
-    return disk.get(this.uri).toString();
-  }
-
-  write(text, { append = false } = {}) {
-    insist(!disk.isFull, 'No space left on device');
-    disk.put(this.uri, append ? disk.get(this.uri) + text : text);
-  }
-
   open(mode = 'rw') {
     insist(!this.uri.startsWith('content:'), 'File handle is not supported');
     insist(this.exists, 'No such file');

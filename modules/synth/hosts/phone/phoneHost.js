@@ -10,6 +10,9 @@ import { createSystemSession } from './systemSession';
 
 const WATCH_MS = 500;
 
+// Android's stream reads as suspended while it starts, and a second start would silence it for good.
+const STARTING_MS = 400;
+
 /** The library refuses a rate outside this range; the system then converts ours. */
 const deviceRate = () => clamp(AudioManager.getDevicePreferredSampleRate(), 8000, 96000);
 
@@ -19,12 +22,19 @@ export function createPhoneHost() {
   const session = createSystemSession();
   let wantedFrames = 0;
   let output = null;
+  let startedAtMs = 0;
   let watchTimer;
 
   const status = () => core.face.getState().status;
+  const isStarting = () => status() === 'running' && performance.now() - startedAtMs < STARTING_MS;
+
+  async function startStream() {
+    await output.context.resume();
+    startedAtMs = performance.now();
+  }
 
   // Each context has an audio runtime of its own, which runs unlocked: one node is all it may hold.
-  function open() {
+  async function open() {
     const context = new AudioContext({ sampleRate: deviceRate() });
     const mailbox = createMailbox();
     const { bufferFrames } = getOutputInfo();
@@ -32,8 +42,9 @@ export function createPhoneHost() {
     const node = context.createWorkletSourceNode(callback, 'AudioRuntime');
     core.connect(createSender(mailbox));
     node.connect(context.destination);
-    node.start();
     output = { context, node, mailbox };
+    // The node would start the stream too, but would not tell of a failure.
+    await startStream().finally(() => node.start());
   }
 
   async function close() {
@@ -59,11 +70,8 @@ export function createPhoneHost() {
     await session.activate(wantedFrames);
     if (output && output.context.sampleRate !== deviceRate()) await close();
     // A stream that the system has taken away cannot be resumed, only replaced.
-    await output?.context.resume().catch(close);
-    if (!output) {
-      open();
-      await output.context.resume();
-    }
+    if (output && !isStarting()) await startStream().catch(close);
+    if (!output) await open();
     showOutput();
     core.show({ status: 'running' });
     watchTimer ??= setInterval(watch, WATCH_MS);
