@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle, useMemo, useRef } from 'react';
+import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -7,20 +7,32 @@ import { onTouchThread } from './onTouchThread';
 
 const GLIDE_SECONDS = 0.3;
 const SLOWEST_FLING = 200;
+const SLOWEST_GLIDE = 40;
+// A resting finger sends no events, so the pan still reports the speed of its last move.
+const REST_MS = 80;
 
-function createDrag({ readOffset, writeOffset }) {
+function createDrag({ readOffset, writeOffset, onGliding }) {
   let startOffset = 0;
+  let movedMs = 0;
   let frame = 0;
-  const stop = () => cancelAnimationFrame(frame);
+
+  function stop() {
+    cancelAnimationFrame(frame);
+    onGliding(false);
+  }
 
   function glide(velocity) {
     const from = readOffset();
     const startMs = performance.now();
     const step = () => {
       const left = Math.exp((startMs - performance.now()) / 1000 / GLIDE_SECONDS);
-      writeOffset(from - velocity * GLIDE_SECONDS * (1 - left));
-      if (Math.abs(velocity * left) > 20) frame = requestAnimationFrame(step);
+      const offset = from - velocity * GLIDE_SECONDS * (1 - left);
+      writeOffset(offset);
+      const atEnd = Math.abs(readOffset() - offset) > 1;
+      if (atEnd || Math.abs(velocity * left) < SLOWEST_GLIDE) stop();
+      else frame = requestAnimationFrame(step);
     };
+    onGliding(true);
     step();
   }
 
@@ -29,9 +41,16 @@ function createDrag({ readOffset, writeOffset }) {
     onStart() {
       startOffset = readOffset();
     },
-    onUpdate: (event) => writeOffset(startOffset - event.translationY),
-    onEnd: (event) => Math.abs(event.velocityY) > SLOWEST_FLING && glide(event.velocityY),
+    onUpdate(event) {
+      movedMs = performance.now();
+      writeOffset(startOffset - event.translationY);
+    },
+    onEnd({ velocityY }) {
+      const rested = performance.now() - movedMs > REST_MS;
+      if (!rested && Math.abs(velocityY) > SLOWEST_FLING) glide(velocityY);
+    },
   });
+
   return { gesture, stop };
 }
 
@@ -41,13 +60,19 @@ export default function Scroller({ ref, ...props }) {
   useImperativeHandle(ref, () => view.current);
   const readOffset = useStableCallback(() => view.current.getScrollableNode().scrollTop);
   const writeOffset = useStableCallback((y) => view.current?.scrollTo({ y, animated: false }));
-  const drag = useMemo(() => createDrag({ readOffset, writeOffset }), [readOffset, writeOffset]);
+  const [gliding, setGliding] = useState(false);
+  const drag = useMemo(
+    () => createDrag({ readOffset, writeOffset, onGliding: setGliding }),
+    [readOffset, writeOffset]
+  );
   useEffect(() => drag.stop, [drag]);
 
   return (
     <GestureDetector gesture={drag.gesture}>
       <View style={styles.frame}>
         <ScrollView ref={view} style={styles.view} {...props} />
+        {/* The tap that stops a glide must not press what happens to be passing. */}
+        <View style={[StyleSheet.absoluteFill, !gliding && styles.away]} />
       </View>
     </GestureDetector>
   );
@@ -55,5 +80,6 @@ export default function Scroller({ ref, ...props }) {
 
 const styles = StyleSheet.create({
   frame: { flexGrow: 1, flexShrink: 1 },
+  away: { pointerEvents: 'none' },
   view: { touchAction: 'none', scrollbarWidth: 'thin' },
 });

@@ -1,43 +1,67 @@
-import { useMemo, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 
 import { COLOR, TOUCH_SIZE } from '../../constants/theme';
 import { clamp } from '../../utils/numbers';
 import { useStableCallback } from '../hooks/useStableCallback';
-import { onTouchThread } from './onTouchThread';
-import { LONGEST_TAP_MS } from './Tappable';
 
 const THUMB = 18;
+const DRAG_POINTS = 5;
+const SCROLL_POINTS = 8;
+
+/**
+ * The first finger owns the slider. It taps or drags, unless it moves more down than along, which
+ * is a scroll. A pan gesture cannot compare the two, and would follow the middle of two fingers.
+ */
+function followFirstFinger(element, slideTo) {
+  const listening = new AbortController();
+  const on = (type, listener) =>
+    element.addEventListener(type, listener, { signal: listening.signal });
+  let landing = null;
+  let dragging = false;
+  const owns = (event) => event.pointerId === landing?.pointerId;
+
+  on('pointerdown', (event) => {
+    if (landing && element.hasPointerCapture(landing.pointerId) && !owns(event)) return;
+    landing = event;
+    dragging = false;
+    element.setPointerCapture(event.pointerId);
+  });
+  on('pointermove', (event) => {
+    if (!owns(event) || !event.buttons) return;
+    const along = Math.abs(event.clientX - landing.clientX);
+    const down = Math.abs(event.clientY - landing.clientY);
+    dragging ||= along > Math.max(DRAG_POINTS, down);
+    if (dragging) {
+      event.stopPropagation();
+      slideTo(event);
+    } else if (down > SCROLL_POINTS) landing = null;
+  });
+  on('pointerup', (event) => {
+    if (!owns(event)) return;
+    landing = null;
+    slideTo(event);
+  });
+  return () => listening.abort();
+}
 
 /** A slider from 0 to 1. The community slider ignores a second finger in a browser. */
 export default function SliderTrack({ position, onSlide }) {
   const area = useRef(null);
-  const slideTo = useStableCallback(({ x, pointerType }) => {
-    if (pointerType === PointerType.KEY) return;
-    onSlide(clamp((x - THUMB / 2) / (area.current.offsetWidth - THUMB), 0, 1));
+  const slideTo = useStableCallback(({ clientX }) => {
+    const { left, width } = area.current.getBoundingClientRect();
+    onSlide(clamp((clientX - left - THUMB / 2) / (width - THUMB), 0, 1));
   });
-  const gesture = useMemo(
-    () =>
-      Gesture.Race(
-        onTouchThread(Gesture.Pan().activeOffsetX([-5, 5]), { onUpdate: slideTo }),
-        onTouchThread(Gesture.Tap().maxDistance(8).maxDuration(LONGEST_TAP_MS), {
-          onStart: slideTo,
-        })
-      ),
-    [slideTo]
-  );
+  useEffect(() => followFirstFinger(area.current, slideTo), [slideTo]);
   const travel = `${position * 100}%`;
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View ref={area} style={styles.area}>
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: travel }]} />
-          <View style={[styles.thumb, { left: travel }]} />
-        </View>
+    <View ref={area} style={styles.area}>
+      <View style={styles.track}>
+        <View style={[styles.fill, { width: travel }]} />
+        <View style={[styles.thumb, { left: travel }]} />
       </View>
-    </GestureDetector>
+    </View>
   );
 }
 

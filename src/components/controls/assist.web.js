@@ -5,8 +5,9 @@ const dropMouseEvents = (event) => event.cancelable && event.preventDefault();
 /** Props that let the keyboard and a screen reader press a control. */
 export const pressProps = (press) => ({
   tabIndex: 0,
-  // Their clicks come with no pointer, which a `detail` of 0 shows.
-  onClick: (event) => event.detail === 0 && press(),
+  // Their clicks come with no pointer, which a `detail` of 0 shows. A mouse leaves no focus behind,
+  // or the keys that play would ring the control, and a stray Enter would press it again.
+  onClick: (event) => (event.detail === 0 ? press() : event.currentTarget.blur()),
   // The mouse events that follow a touch would land on whatever the tap has just uncovered. The
   // listener sits on the element, since React hears nothing from one that the tap has removed.
   onTouchStart: ({ target }) => target.addEventListener('touchend', dropMouseEvents),

@@ -1,23 +1,33 @@
-import { Fragment } from 'react';
+import { Fragment, useLayoutEffect, useRef } from 'react';
 
 import ScrollArea from '../../components/controls/ScrollArea';
 import Section from '../../components/layout/Section';
 import ParamControl from '../../components/ParamControl';
 import { PARAMETER_SECTIONS } from '../../constants/parameters';
 
+const SELF_EVIDENT = ['rows', 'columns', 'labels'];
+
+// A hidden tab is unmounted, and should come back where the player left it.
+const offsets = new Map();
+
 /**
  * A tab's controls, from the parameter table. `after` holds what follows a control, and `instead`
  * what stands in for one, each by its key.
  */
 export default function ParamPage({ tab, after = {}, instead = {}, explained = false, children }) {
-  const control = ({ key, kind, label }, title) => (
+  const area = useRef(null);
+  useLayoutEffect(() => {
+    area.current.scrollTo(offsets.get(tab) ?? 0);
+  }, [tab]);
+
+  const control = ({ key, label }, title) => (
     <Fragment key={key}>
       {key in instead ? (
         instead[key]
       ) : (
         <ParamControl
           paramKey={key}
-          explained={explained && kind !== 'number'}
+          explained={explained && !SELF_EVIDENT.includes(key)}
           bare={label === title}
         />
       )}
@@ -27,7 +37,7 @@ export default function ParamPage({ tab, after = {}, instead = {}, explained = f
   const [first, ...others] = PARAMETER_SECTIONS.filter((section) => section.tab === tab);
 
   return (
-    <ScrollArea testID={`page-${tab}`}>
+    <ScrollArea ref={area} onOffset={(offset) => offsets.set(tab, offset)} testID={`page-${tab}`}>
       {first.fields.map((field) => control(field))}
       {others.map(({ title, fields }) => (
         <Section key={title} title={title}>

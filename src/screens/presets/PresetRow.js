@@ -1,7 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Lock from 'lucide-react-native/icons/lock';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 
 import IconButton from '../../components/controls/IconButton';
 import { PARAMETERS } from '../../constants/parameters';
@@ -24,14 +24,14 @@ function PresetRow({ preset, testID, onActions }) {
     ? { icon: Lock, iconLabel: 'locked', tag: preset.category, note: preset.hint, noteLines }
     : { note: summaryOf(preset.params) };
 
+  // After a search the keyboard would cover the grid, or take the keys that play it.
+  function load() {
+    Keyboard.dismiss();
+    presets.load(preset.id);
+  }
+
   return (
-    <SoundRow
-      testID={testID}
-      name={preset.name}
-      current={current}
-      onPress={() => presets.load(preset.id)}
-      {...details}
-    >
+    <SoundRow testID={testID} name={preset.name} current={current} onPress={load} {...details}>
       <StarButton testID={`${testID}-star`} preset={preset} />
       <IconButton
         testID={`${testID}-actions`}
