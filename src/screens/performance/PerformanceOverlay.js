@@ -1,5 +1,5 @@
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import ScrollArea from '../../components/controls/ScrollArea';
 import EmptyState from '../../components/layout/EmptyState';
@@ -28,7 +28,9 @@ export default function PerformanceOverlay({ onEdit, onClose }) {
       ) : (
         <ScrollArea contentStyle={styles.list}>
           {items.map(({ id, paramKey }) => (
-            <ParamControl key={id} paramKey={paramKey} narrow />
+            <View key={id} style={styles.item}>
+              <ParamControl paramKey={paramKey} narrow />
+            </View>
           ))}
         </ScrollArea>
       )}
@@ -37,5 +39,7 @@ export default function PerformanceOverlay({ onEdit, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  list: { paddingHorizontal: 12 },
+  // Below the grid, in a portrait window, there is room for two or more columns.
+  list: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, paddingHorizontal: 10 },
+  item: { flexGrow: 1, width: 170 },
 });

@@ -15,7 +15,7 @@ import BarButton from './BarButton';
 const BLINK_MS = 180;
 
 /** Opens the MIDI tab. Its light is on while a destination is connected, and blinks with traffic. */
-export default function MidiButton({ counted, onPress }) {
+export default function MidiButton({ onPress }) {
   const midi = useMidi();
   const count = useStoreValue(midi, (state) => state.connectedCount);
   const scale = useSharedValue(1);
@@ -35,7 +35,7 @@ export default function MidiButton({ counted, onPress }) {
 
   return (
     <BarButton
-      title={counted && count ? `MIDI ${count}` : 'MIDI'}
+      title={count ? `MIDI ${count}` : 'MIDI'}
       label={`MIDI: ${count || 'none'} connected`}
       testID="open-midi"
       onPress={onPress}

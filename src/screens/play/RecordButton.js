@@ -7,7 +7,7 @@ import { systemClock } from '../../services/device/clock';
 import { formatDuration } from '../../utils/duration';
 import BarButton from './BarButton';
 
-export default function RecordButton({ timed }) {
+export default function RecordButton() {
   const recordings = useRecordings();
   const recording = useStoreValue(recordings, (state) => state.recording);
   const [seconds, setSeconds] = useState(0);
@@ -28,7 +28,7 @@ export default function RecordButton({ timed }) {
   return (
     <BarButton
       testID="record"
-      title={recording && timed ? formatDuration(seconds) : undefined}
+      title={recording ? formatDuration(seconds) : undefined}
       label={recording ? 'Stop recording' : 'Record'}
       tone={recording ? 'danger' : 'plain'}
       onPress={() => (recording ? recordings.stop() : recordings.start())}

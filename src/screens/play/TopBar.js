@@ -21,12 +21,19 @@ export default function TopBar({ panel, onToggle, onOpenMidi }) {
     'aria-expanded': open,
     onPress: () => onToggle(name),
   });
-  const pill = <PresetPill open={panel === 'presets'} onPress={() => onToggle('presets')} />;
+  const pillAndRecord = (
+    <>
+      <View style={styles.middle}>
+        <PresetPill open={panel === 'presets'} onPress={() => onToggle('presets')} />
+      </View>
+      <RecordButton />
+    </>
+  );
   const twoRows = portrait && width < 640;
 
   return (
     <GestureHandlerRootView style={styles.bar}>
-      {twoRows && <View style={styles.row}>{pill}</View>}
+      {twoRows && <View style={styles.row}>{pillAndRecord}</View>}
       <View style={styles.row}>
         <BarButton title="Menu" {...opens('menu')} />
         <BarButton
@@ -37,9 +44,8 @@ export default function TopBar({ panel, onToggle, onOpenMidi }) {
           {...opens('performance', panel === 'performance' || panel === 'editor')}
         />
         <HoldButton />
-        {!twoRows && <View style={styles.middle}>{pill}</View>}
-        <RecordButton timed={!twoRows} />
-        <MidiButton counted={!twoRows} onPress={onOpenMidi} />
+        {!twoRows && pillAndRecord}
+        <MidiButton onPress={onOpenMidi} />
         <BarButton
           title="Panic"
           label="Panic: stop all sound"

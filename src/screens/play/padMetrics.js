@@ -32,22 +32,21 @@ const emsOf = (text) =>
 
 /**
  * The lines of a pad's label and their size. Where they cannot fit at a readable size it leaves out
- * the octave, then breaks the name in two, then gives null.
+ * the octave, then breaks the name in two, then gives null. A lone letter may reach into the gap.
  */
 export function fitLabel({ text, octave = '', tone }, { padWidth, padHeight, gap }) {
   if (!text) return null;
   const roomy = Math.min(clamp(Math.min(padWidth, padHeight) / 4, 14, 22), 0.62 * padWidth);
   const largest = Math.max(SMALLEST_TEXT, roomy * (tone === 'dark' ? 0.8 : 1));
-  const halves = /^(.+)([+−]\d+)$/.exec(text)?.slice(1) ?? [text];
   const candidates = [
     { lines: [text], octave: String(octave) },
     { lines: [text], octave: '' },
-    { lines: halves, octave: '' },
+    { lines: text.split(/(?=[A-G+−])/), octave: '' },
   ].map((label) => {
     const ems = Math.max(...label.lines.map((line) => emsOf(line + label.octave)));
     const fontSize = Math.min(
       largest,
-      (padWidth - gap - 1) / ems,
+      (padWidth - (ems < 1 ? 1 : gap + 1)) / ems,
       (padHeight - gap) / label.lines.length / 1.1
     );
     return { ...label, fontSize: Math.floor(fontSize) };

@@ -65,6 +65,6 @@ export default function PresetList({ query, onActions }) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACE.sm },
-  line: { flex: 1, justifyContent: 'center', paddingHorizontal: SPACE.sm },
+  line: { paddingHorizontal: SPACE.sm },
   remark: { color: COLOR.teal },
 });
