@@ -78,7 +78,7 @@ const temperament = section('tuning', 'Temperament', {
   transposeSemis: wholeField('Transpose', -24, 24, 0, {
     unit: 'st',
     signed: true,
-    help: 'Moves every note by semitones.',
+    help: 'Moves every note by semitones (st).',
   }),
 });
 
@@ -118,7 +118,7 @@ const scale = section('tuning', 'Scale', {
     [['off', 'Off'], ...SCALES.map(({ id, label }) => [id, label])],
     'off',
     {
-      help: 'Lights the pads of a scale.',
+      help: 'Lights the pads of a scale. Temperament 24 adds Arabic scales, and 53 Turkish and just ones.',
     }
   ),
   scaleRoot: choiceField(
@@ -184,7 +184,7 @@ const whammy = section('surface', 'Whammy', {
   ),
   whammyRangeSemis: wholeField('Whammy range', 1, 24, 2, {
     unit: 'st',
-    help: 'How far the whammy bends, up and down.',
+    help: 'How many semitones the whammy bends each way.',
   }),
 });
 

@@ -16,7 +16,7 @@ const NOTES_PER_HINT = 12;
  */
 export function createHints({ instrument, preferences }) {
   const { getState, setState, subscribe } = createStore({ hint: null });
-  const landings = new WeakMap();
+  const landings = new Map();
   let notes = 0;
 
   function showNext() {
@@ -34,24 +34,23 @@ export function createHints({ instrument, preferences }) {
     preferences.update({ hintsSeen: [...preferences.getState().hintsSeen, id] });
   }
 
-  const listener = {
-    start(voice) {
-      landings.set(voice, { x: voice.x, height: voice.height });
+  function hear({ type, id, x, y }) {
+    if (type === 'down') {
+      landings.set(id, { x, y });
       if (++notes > NOTES_PER_HINT) learn(getState().hint.id);
-    },
-    change(voice) {
-      const landing = landings.get(voice) ?? voice;
-      if (Math.abs(voice.height - landing.height) > HEIGHT_TRAVEL) learn('height');
-      if (Math.abs(voice.x - landing.x) > BEND_PADS) learn('bend');
-    },
-  };
+    } else if (type === 'move' && landings.has(id)) {
+      const landing = landings.get(id);
+      if (Math.abs(y - landing.y) > HEIGHT_TRAVEL) learn('height');
+      if (Math.abs(x - landing.x) > BEND_PADS) learn('bend');
+    }
+  }
 
   /** Call once the preferences have loaded. */
   function begin() {
     showNext();
     if (!getState().hint) return;
     const stops = [
-      instrument.listen(listener),
+      instrument.onInput(hear),
       instrument.subscribe(({ whammy }) => whammy !== 0 && learn('whammy')),
       preferences.subscribe(showNext),
       subscribe(({ hint }) => hint || stops.forEach((stop) => stop())),

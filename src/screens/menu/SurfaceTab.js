@@ -2,14 +2,16 @@ import { useSyncExternalStore } from 'react';
 
 import Toggle from '../../components/controls/Toggle';
 import Section from '../../components/layout/Section';
-import { useDevice } from '../../contexts';
+import { useDevice, useNotices } from '../../contexts';
 import GapNote from './GapNote';
+import NoScaleNote from './NoScaleNote';
 import ParamPage from './ParamPage';
 
-const AFTER = { baseNote: <GapNote /> };
+const AFTER = { baseNote: <GapNote />, padSpan: <NoScaleNote /> };
 
 export default function SurfaceTab() {
   const { fullScreen } = useDevice();
+  const notices = useNotices();
   const isFull = useSyncExternalStore(fullScreen.onChange, fullScreen.isOn);
   return (
     <ParamPage tab="surface" after={AFTER} explained>
@@ -19,7 +21,11 @@ export default function SurfaceTab() {
             label="Full screen"
             testID="full-screen"
             value={isFull}
-            onChange={() => fullScreen.toggle()}
+            onChange={() =>
+              fullScreen
+                .toggle()
+                .catch((error) => notices.report(error, 'The browser refused full screen'))
+            }
           />
         </Section>
       )}

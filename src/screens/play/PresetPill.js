@@ -6,18 +6,23 @@ import IconButton from '../../components/controls/IconButton';
 import Tappable from '../../components/controls/Tappable';
 import Label from '../../components/Label';
 import { COLOR, FONT, RADIUS } from '../../constants/theme';
-import { useAudio, useLibrary, usePatch, useStoreValue } from '../../contexts';
+import { useAudio, useLibrary, useMidi, usePatch, useStoreValue } from '../../contexts';
 import { BAR_HEADROOM } from './BarButton';
 
 const AUDIO_WORDS = { locked: 'Tap to start', interrupted: 'Tap to resume', failed: 'No sound' };
 
-/** The preset's name between its arrows. It also says when the sound is waiting for a tap. */
+/** The preset's name between its arrows. It also says why nothing can be heard. */
 export default function PresetPill({ open, onPress }) {
   const patch = usePatch();
   const { presets } = useLibrary();
   const name = useStoreValue(patch, (state) => state.name);
   const dirty = useStoreValue(patch, (state) => state.dirty);
   const waiting = useStoreValue(useAudio(), (state) => AUDIO_WORDS[state.status]);
+  const muted = useStoreValue(
+    useMidi(),
+    (midi) => !midi.config.builtInSound && !midi.connectedCount
+  );
+  const silence = muted ? 'Built-in sound is off' : waiting;
 
   return (
     <View style={styles.pill}>
@@ -42,9 +47,9 @@ export default function PresetPill({ open, onPress }) {
           </Label>
           {dirty && <View testID="unsaved-dot" style={styles.dot} />}
         </View>
-        {waiting && (
-          <Label kind="note" style={styles.waiting}>
-            {waiting}
+        {silence && (
+          <Label kind="note" style={styles.silence}>
+            {silence}
           </Label>
         )}
       </Tappable>
@@ -84,5 +89,5 @@ const styles = StyleSheet.create({
     color: COLOR.bright,
   },
   dot: { width: 6, height: 6, borderRadius: 3, backgroundColor: COLOR.gold },
-  waiting: { lineHeight: 13, color: COLOR.teal },
+  silence: { lineHeight: 13, color: COLOR.teal },
 });
