@@ -10,15 +10,19 @@ import { createDoubleTapReset } from './doubleTap';
 import SliderTrack from './SliderTrack';
 import { onTouchThread } from './onTouchThread';
 
+const NEVER_MS = 1e9;
+
 /** A number field's slider. It follows the field's curve, and a double tap resets it. */
 export default function Slider({ field, value, onChange, style, testID }) {
   const change = (next) => next !== value && onChange(next);
   const onSlide = useStableCallback((position) => change(valueAt(field, position)));
   const onReset = useStableCallback(() => change(field.default));
   const taps = useMemo(() => createDoubleTapReset({ onSlide, onReset }), [onSlide, onReset]);
+  // This one fails when the finger moves or lifts. A manual gesture never does, and iOS keeps each
+  // lift from the slider until the gestures around it have failed.
   const watch = useMemo(
     () =>
-      onTouchThread(Gesture.Manual(), {
+      onTouchThread(Gesture.LongPress().minDuration(NEVER_MS), {
         onTouchesDown: (event) => taps.touch(event.changedTouches[0], systemClock.now()),
       }),
     [taps]

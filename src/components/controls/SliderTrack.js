@@ -21,6 +21,8 @@ export default function SliderTrack({ position, onSlide }) {
       maximumTrackTintColor={COLOR.track}
       thumbTintColor={COLOR.teal}
       importantForAccessibility="no-hide-descendants"
+      // `style` sizes only a wrapper. Android's own view would stay as thin as its thumb.
+      minHeight={TOUCH_SIZE}
       style={styles.slider}
     />
   );

@@ -19,9 +19,9 @@ export default function Stepper({ label, options, value, onChange, testID }) {
     />
   );
   return (
-    <View role="group" aria-label={label} testID={testID} style={styles.row}>
+    <View role="group" aria-label={label} aria-live="polite" testID={testID} style={styles.row}>
       {arrow(ChevronLeft, 'Previous', -1)}
-      <Label kind="note" aria-live="polite" numberOfLines={2} style={styles.value}>
+      <Label kind="note" numberOfLines={2} style={styles.value}>
         {options[index]?.label ?? 'None'}
       </Label>
       {arrow(ChevronRight, 'Next', 1)}

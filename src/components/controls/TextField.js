@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 
 import { COLOR, FONT, RADIUS, SPACE, TOUCH_SIZE } from '../../constants/theme';
 import IconButton from './IconButton';
@@ -16,6 +16,7 @@ export default function TextField({
   style,
   ...props
 }) {
+  const input = useRef(null);
   const [text, setText] = useState(initialValue);
   const [focused, setFocused] = useState(false);
   const change = (next) => {
@@ -23,15 +24,23 @@ export default function TextField({
     onChangeText(next);
   };
 
+  function focus() {
+    setFocused(true);
+    // iOS selects nothing when `autoFocus` gave the focus, so typing would add to the old text.
+    if (props.selectTextOnFocus && Platform.OS === 'ios')
+      input.current.setSelection(0, text.length);
+  }
+
   return (
     <View style={[styles.box, focused && styles.focused, invalid && styles.invalid, style]}>
       {Icon && <Icon size={16} color={COLOR.quiet} />}
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={invalid}
         value={text}
         onChangeText={change}
-        onFocus={() => setFocused(true)}
+        onFocus={focus}
         onBlur={() => setFocused(false)}
         autoComplete="off"
         autoCorrect={false}

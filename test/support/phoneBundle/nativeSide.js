@@ -18,7 +18,7 @@ function copyBytes(target, bytes) {
   return new target.Uint8Array(bytes).buffer;
 }
 
-function createHandle(owner, copier) {
+export function createHandle(owner, copier) {
   const handle = Object.assign(new owner.Object(), { __serializableRef: true });
   copiers.set(handle, copier);
   return handle;
