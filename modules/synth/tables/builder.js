@@ -7,7 +7,7 @@ const WORK_PER_SLICE = 24000;
 const WORK_PER_BUILT_SAMPLE = 3;
 // The engine does not know the kernel's rate. A new note fills these bands at 44.1 and 48 kHz.
 const LIKELY_TOPS_HZ = [21200, 23080];
-// A fuller cycle would hold a note up, so a low one starts on this many and gains the rest a slice later.
+// A fuller cycle would hold a note up, so a low one starts on this many and gains the rest next.
 const DRAFT_HARMONICS = 64;
 
 /**
@@ -41,7 +41,11 @@ export function createTableBuilder({ send, defer }) {
   function buildSlice() {
     isScheduled = false;
     work = 0;
-    for (const level of staleLevels) if (work < WORK_PER_SLICE) build(level);
+    for (const level of staleLevels) {
+      // A large cycle is a slice's work by itself, and its table then waits for the next.
+      if (work < WORK_PER_SLICE) recipe.wave.cycleWithin(LEVEL_HARMONICS[level], countBuilt);
+      if (work < WORK_PER_SLICE) build(level);
+    }
     work = 0;
     schedule();
   }

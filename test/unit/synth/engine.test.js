@@ -186,12 +186,13 @@ describe('tables', () => {
     [41.2, 2500],
     [220, 14000],
     [3000, 14000],
-  ])('a first note of %d Hz reaches %d Hz at once, and 14 kHz after one slice', (hz, topHz) => {
+  ])('a first note of %d Hz reaches %d Hz at once, and 14 kHz after two slices', (hz, topHz) => {
     // A new engine makes a new custom wave, so none of its cycles has been built before.
     const { engine, play, tasks } = openRemote({ wave: 'custom' });
     engine.setWaveform(Float32Array.from({ length: 2048 }, (_, i) => 1 - i / 1024));
     engine.noteOn(1, hz, 1);
     expect(trebleOf(play(0.5), hz, topHz)).toBeGreaterThan(0.99);
+    tasks.shift()();
     tasks.shift()();
     expect(trebleOf(play(0.5), hz, 14000)).toBeGreaterThan(0.99);
   });
