@@ -40,7 +40,7 @@ export function createKernel(sampleRate) {
   function renderBlock(left, right) {
     // Notes that follow a call for silence wait until the fade has taken the ones before it.
     if (hasNewVoices && hasParams && !bus.isFadingOut()) {
-      pool.update(voices.notes, pastSerial);
+      pool.update(voices, pastSerial);
       hasNewVoices = false;
     }
     const hasVoices = pool.isSounding();

@@ -26,7 +26,7 @@ export function createVoicePool(sampleRate, tables, out) {
   // The first `count` are sounding.
   const voices = Array.from({ length: size }, createVoice);
   let count = 0;
-  let newestSerial = 0;
+  let seenSerial = 0;
   let turn = 0;
 
   function free(index) {
@@ -80,16 +80,16 @@ export function createVoicePool(sampleRate, tables, out) {
     set: player.set,
 
     /** Starts the notes that are new, apart from lifted ones with a serial up to `pastSerial`. */
-    update(notes, pastSerial) {
+    update({ notes, newestSerial }, pastSerial) {
       for (let i = 0; i < count; i++) follow(voices[i], notes);
-      const seenSerial = newestSerial;
-      for (let slot = 0; slot < NOTE_SLOTS * SLOT_SIZE; slot += SLOT_SIZE) {
+      if (newestSerial === seenSerial) return;
+      for (let slot = 0; slot < notes.length; slot += SLOT_SIZE) {
         const serial = notes[slot + SERIAL];
         if (serial <= seenSerial) continue;
-        if (serial > newestSerial) newestSerial = serial;
         if (serial > pastSerial || notes[slot + STATE] === HELD) start(notes, slot);
       }
-      if (newestSerial > seenSerial) stealExcess();
+      seenSerial = newestSerial;
+      stealExcess();
     },
 
     isSounding: () => count > 0,
