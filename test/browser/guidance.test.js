@@ -1,4 +1,5 @@
 import factoryPresets from '../../assets/factory-presets.json';
+import { PARAMETERS } from '../../src/constants/parameters';
 import { TYPE } from '../../src/constants/theme';
 import { eventually, setUpStage, WINDOWS } from '../support/browser';
 import { reopenWithTake } from '../support/browser/recordings';
@@ -29,6 +30,14 @@ test('the top bar says that the built-in sound is off until a synth takes over',
   await words.waitFor();
   await app.tap('midi-destination-0');
   await eventually(async () => expect(await words.count()).toBe(0));
+});
+
+test('sliders with unfamiliar names say what they do', async () => {
+  const app = await openApp();
+  await app.openTab('sound');
+  expect(await app.find('page-sound').innerText()).toContain(PARAMETERS.body.help);
+  await app.openTab('tuning');
+  expect(await app.find('page-tuning').innerText()).toContain(PARAMETERS.snapSpeed.help);
 });
 
 test('scale pads ask for a scale, and can be chosen beside one', async () => {

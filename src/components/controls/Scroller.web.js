@@ -11,14 +11,14 @@ const SLOWEST_GLIDE = 40;
 // A resting finger sends no events, so the pan still reports the speed of its last move.
 const REST_MS = 80;
 
-function createDrag({ readOffset, writeOffset, onGliding }) {
+function createDrag({ readOffset, writeOffset, onFlying }) {
   let startOffset = 0;
   let movedMs = 0;
   let frame = 0;
 
   function stop() {
     cancelAnimationFrame(frame);
-    onGliding(false);
+    onFlying(false);
   }
 
   function glide(velocity) {
@@ -29,10 +29,11 @@ function createDrag({ readOffset, writeOffset, onGliding }) {
       const offset = from - velocity * GLIDE_SECONDS * (1 - left);
       writeOffset(offset);
       const atEnd = Math.abs(readOffset() - offset) > 1;
-      if (atEnd || Math.abs(velocity * left) < SLOWEST_GLIDE) stop();
+      const speed = Math.abs(velocity * left);
+      onFlying(speed > SLOWEST_FLING);
+      if (atEnd || speed < SLOWEST_GLIDE) stop();
       else frame = requestAnimationFrame(step);
     };
-    onGliding(true);
     step();
   }
 
@@ -60,9 +61,9 @@ export default function Scroller({ ref, ...props }) {
   useImperativeHandle(ref, () => view.current);
   const readOffset = useStableCallback(() => view.current.getScrollableNode().scrollTop);
   const writeOffset = useStableCallback((y) => view.current?.scrollTo({ y, animated: false }));
-  const [gliding, setGliding] = useState(false);
+  const [flying, setFlying] = useState(false);
   const drag = useMemo(
-    () => createDrag({ readOffset, writeOffset, onGliding: setGliding }),
+    () => createDrag({ readOffset, writeOffset, onFlying: setFlying }),
     [readOffset, writeOffset]
   );
   useEffect(() => drag.stop, [drag]);
@@ -71,8 +72,8 @@ export default function Scroller({ ref, ...props }) {
     <GestureDetector gesture={drag.gesture}>
       <View style={styles.frame}>
         <ScrollView ref={view} style={styles.view} {...props} />
-        {/* The tap that stops a glide must not press what happens to be passing. */}
-        <View style={[StyleSheet.absoluteFill, !gliding && styles.away]} />
+        {/* The tap that stops a fling must not press what happens to be passing. */}
+        <View style={[StyleSheet.absoluteFill, !flying && styles.away]} />
       </View>
     </GestureDetector>
   );

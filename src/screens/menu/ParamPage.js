@@ -5,16 +5,20 @@ import Section from '../../components/layout/Section';
 import ParamControl from '../../components/ParamControl';
 import { PARAMETER_SECTIONS } from '../../constants/parameters';
 
-const SELF_EVIDENT = ['rows', 'columns', 'labels'];
-
 // A hidden tab is unmounted, and should come back where the player left it.
 const offsets = new Map();
 
 /**
  * A tab's controls, from the parameter table. `after` holds what follows a control, and `instead`
- * what stands in for one, each by its key.
+ * what stands in for one, each by its key. `explains(key)` tells whether to show its help.
  */
-export default function ParamPage({ tab, after = {}, instead = {}, explained = false, children }) {
+export default function ParamPage({
+  tab,
+  after = {},
+  instead = {},
+  explains = () => false,
+  children,
+}) {
   const area = useRef(null);
   useLayoutEffect(() => {
     area.current.scrollTo(offsets.get(tab) ?? 0);
@@ -25,11 +29,7 @@ export default function ParamPage({ tab, after = {}, instead = {}, explained = f
       {key in instead ? (
         instead[key]
       ) : (
-        <ParamControl
-          paramKey={key}
-          explained={explained && !SELF_EVIDENT.includes(key)}
-          bare={label === title}
-        />
+        <ParamControl paramKey={key} explained={explains(key)} bare={label === title} />
       )}
       {after[key]}
     </Fragment>

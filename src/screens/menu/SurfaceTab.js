@@ -8,13 +8,14 @@ import NoScaleNote from './NoScaleNote';
 import ParamPage from './ParamPage';
 
 const AFTER = { baseNote: <GapNote />, padSpan: <NoScaleNote /> };
+const needsHelp = (key) => !['rows', 'columns', 'labels'].includes(key);
 
 export default function SurfaceTab() {
   const { fullScreen } = useDevice();
   const notices = useNotices();
   const isFull = useSyncExternalStore(fullScreen.onChange, fullScreen.isOn);
   return (
-    <ParamPage tab="surface" after={AFTER} explained>
+    <ParamPage tab="surface" after={AFTER} explains={needsHelp}>
       {fullScreen.available && (
         <Section title="Window">
           <Toggle

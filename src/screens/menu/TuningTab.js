@@ -8,5 +8,5 @@ const AFTER = {
 };
 
 export default function TuningTab() {
-  return <ParamPage tab="tuning" after={AFTER} explained />;
+  return <ParamPage tab="tuning" after={AFTER} explains={() => true} />;
 }
