@@ -1,7 +1,8 @@
+import { readFileSync } from 'node:fs';
 import Slider from '@react-native-community/slider';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter, Linking, Platform } from 'react-native';
-import { GestureHandlerRootView, State } from 'react-native-gesture-handler';
+import { BackHandler, DeviceEventEmitter, Linking, Platform, TextInput } from 'react-native';
+import { GestureDetector, GestureHandlerRootView, State } from 'react-native-gesture-handler';
 import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 
 import { nativeIo } from '../../modules/quartal-io/nativeIo';
@@ -24,6 +25,8 @@ jest.mock('expo-modules-core', () => require('../fakes/phoneFiles').mockExpoModu
 jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.useFakeTimers();
 
+const isIos = Platform.OS === 'ios';
+const GRID = /^Playing surface/;
 const PAD = 60;
 const TOUCH_EVENTS = { down: 1, move: 2, up: 3, cancel: 4 };
 
@@ -48,14 +51,21 @@ async function tap(...testIDs) {
   }
 }
 
+const detectorOf = (label) => screen.getByLabelText(label).findByType(GestureDetector).props;
+
 /** Sends what gesture-handler's native side sends. */
-async function touch(type, id, column, row) {
+async function touch(type, id, column, row, surface = GRID) {
   const changedTouches = [{ id, x: (column + 0.5) * PAD, y: (4.5 - row) * PAD }];
-  const { handlerTag } = gestureOf('grid');
+  const { handlerTag } = detectorOf(surface).gesture;
   const event = { handlerTag, state: State.BEGAN, eventType: TOUCH_EVENTS[type], changedTouches };
   act(() => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
   await settle();
 }
+
+const resize = (testID, width) =>
+  fireEvent(screen.getByTestId(testID), 'layout', {
+    nativeEvent: { layout: { width, height: 5 * PAD } },
+  });
 
 function hear(afterSeconds = 0.1) {
   phoneAudio.listen(afterSeconds);
@@ -73,9 +83,7 @@ const App = require('../../App').default;
 beforeEach(async () => {
   render(<App />);
   await settle();
-  fireEvent(screen.getByTestId('grid'), 'layout', {
-    nativeEvent: { layout: { width: 13 * PAD, height: 5 * PAD } },
-  });
+  resize('grid', 13 * PAD);
   await settle();
 });
 
@@ -92,6 +100,29 @@ test('a touch sounds on the audio thread, a slide bends it, and a cancel ends it
   expect(peak(hear(3)[0])).toBeLessThan(1e-4);
 });
 
+test('iOS, where an open gesture can freeze the buttons, closes ours at a lift or a cancel', async () => {
+  const { handlerTag, config } = detectorOf(GRID).gesture;
+  expect(config.manualActivation).toBe(true);
+  await touch('down', 0, 2, 3);
+  await touch('cancel', 0, 2, 3);
+  expect(detectorOf(GRID).gesture.handlerTag !== handlerTag).toBe(isIos);
+  await touch('down', 0, 4, 3);
+  expect(centsBetween(pitchHz(...hear(1)), 220)).toBeCloseTo(200, 0);
+});
+
+test('the grid and the whammy keep their detectors as they redraw, or Android could drop a lift', async () => {
+  const detectorProps = () => [GRID, 'Whammy'].map(detectorOf);
+  const before = detectorProps();
+  resize('whammy', 44);
+  await touch('down', 0, 0, 2, 'Whammy');
+  await touch('move', 0, 0, 4, 'Whammy');
+  expect(screen.getByLabelText('Whammy')).not.toHaveAccessibilityValue({ text: '0 semitones' });
+  resize('grid', 7 * PAD);
+  await touch('up', 0, 0, 4, 'Whammy');
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(detectorProps().map((props, at) => props === before[at])).toEqual([true, true]);
+});
+
 test("the phone's own slider darkens a held note", async () => {
   await touch('down', 0, 2, 3);
   const bright = centroidHz(...hear());
@@ -100,6 +131,20 @@ test("the phone's own slider darkens a held note", async () => {
   fireEvent(slider, 'valueChange', 1 / 3);
   expect(screen.getByTestId('value-filterCutoffHz')).toHaveTextContent('200 Hz');
   expect(centroidHz(...hear(1))).toBeLessThan(0.7 * bright);
+});
+
+test('a native slider lies under no gesture that outlives the lift, which iOS would hold back', async () => {
+  await tap('open-menu', 'tab-effects');
+  expect(gestureOf('control-filterCutoffHz').handlerName).not.toBe('ManualGestureHandler');
+});
+
+test('a typed value replaces the old one, which Android selects by itself', async () => {
+  await tap('open-menu', 'tab-tuning', 'value-tuningA4Hz');
+  const field = screen.UNSAFE_getByType(TextInput);
+  field.instance.setSelection = jest.fn();
+  fireEvent(field, 'focus');
+  expect(field.props.selectTextOnFocus).toBe(true);
+  expect(field.instance.setSelection.mock.calls).toEqual(isIos ? [[0, '440'.length]] : []);
 });
 
 test.each([
@@ -125,7 +170,6 @@ test.each([
 });
 
 test('iOS alone offers its own MIDI source, and says how to allow the local network', async () => {
-  const isIos = Platform.OS === 'ios';
   const advice = () => screen.queryAllByText(/turn on Local Network/);
   await tap('open-midi');
   expect(screen.queryAllByTestId('control-virtualSource')).toHaveLength(Number(isIos));
@@ -181,4 +225,19 @@ test('a screen that throws stops the sound and the MIDI, and the instrument come
   complaints[0].mockClear();
   await tap('recover');
   expect(screen.getByTestId('grid')).toBeOnTheScreen();
+});
+
+test('a preset and a backup that are opened with the app come in through their dialogs', async () => {
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  for (const name of ['version-1.quartal', 'version-1.quartalbackup']) {
+    const url = `file:///Inbox/${name}`;
+    disk.put(url, readFileSync(require.resolve(`../fixtures/files/${name}`)));
+    onLink({ url });
+    await settle();
+    act(() => fireGestureHandler(gestureOf('confirm')));
+    // Long enough for the news of the restore to leave. A problem would stay.
+    await act(() => jest.advanceTimersByTimeAsync(6000));
+  }
+  await tap('open-menu', 'tab-sound');
+  expect(screen.getByRole('radio', { name: 'Third', checked: true })).toBeTruthy();
 });

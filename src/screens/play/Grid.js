@@ -1,6 +1,5 @@
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { SURFACE_PROPS } from '../../components/controls/assist';
 import { useMeasuredSize } from '../../components/hooks/useMeasuredSize';
@@ -8,10 +7,10 @@ import { useAudio, useDevice, useInstrument, useParams, usePatch } from '../../c
 import { connectKeyboard } from '../../services/play/keyboard';
 import { createTouchTracker } from '../../services/play/touchTracker';
 import { describePads, PAD_KEYS } from '../../utils/layout';
-import { followTouches } from './followTouches';
 import Lights from './Lights';
 import { padMetrics, TOP_GAP } from './padMetrics';
 import Pads from './Pads';
+import TouchLayer from './TouchLayer';
 
 export default function Grid() {
   const instrument = useInstrument();
@@ -25,31 +24,28 @@ export default function Grid() {
   const metrics = useMemo(() => padMetrics(size, rows, columns), [size, rows, columns]);
 
   const tracker = useMemo(() => createTouchTracker(instrument.handle), [instrument]);
-  const gesture = useMemo(() => followTouches(tracker, { wake, top: TOP_GAP }), [tracker, wake]);
   useLayoutEffect(
     () => tracker.setGeometry({ ...size, rows, columns }),
     [tracker, size, rows, columns]
   );
-  useEffect(() => tracker.cancel, [tracker]);
   useEffect(
     () => connectKeyboard({ keys, instrument, patch, wake }),
     [keys, instrument, patch, wake]
   );
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        role="application"
-        aria-label={`Playing surface, ${rows} rows of ${columns} pads`}
-        style={styles.reach}
-        {...SURFACE_PROPS}
-      >
-        <View testID="grid" onLayout={onLayout} style={styles.grid}>
-          {size.width > 0 && <Pads pads={pads} metrics={metrics} />}
-          <Lights pads={pads} metrics={metrics} />
-        </View>
+    <View
+      role="application"
+      aria-label={`Playing surface, ${rows} rows of ${columns} pads`}
+      style={styles.reach}
+      {...SURFACE_PROPS}
+    >
+      <View testID="grid" onLayout={onLayout} style={styles.grid}>
+        {size.width > 0 && <Pads pads={pads} metrics={metrics} />}
+        <Lights pads={pads} metrics={metrics} />
       </View>
-    </GestureDetector>
+      <TouchLayer fingers={tracker} wake={wake} top={TOP_GAP} />
+    </View>
   );
 }
 

@@ -1,7 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 
 import { stepProps, valueProps } from '../../components/controls/assist';
 import { useMeasuredSize } from '../../components/hooks/useMeasuredSize';
@@ -10,7 +9,7 @@ import Label from '../../components/Label';
 import { COLOR, RADIUS, SPACE } from '../../constants/theme';
 import { useAudio, useDevice, useInstrument, useParam, useStoreValue } from '../../contexts';
 import { clamp } from '../../utils/numbers';
-import { followTouches } from './followTouches';
+import TouchLayer from './TouchLayer';
 
 const FILL = [COLOR.panelTop, COLOR.darkPad, COLOR.panelTop];
 const THUMB_HEIGHT = 10;
@@ -18,17 +17,21 @@ const THUMB_HEIGHT = 10;
 /** The first finger on the strip works it until it lifts. */
 function firstFinger(report) {
   let owner = null;
+
+  function cancel() {
+    if (owner === null) return;
+    owner = null;
+    report('whammyUp');
+  }
+
   return {
     down(id, x, y) {
       owner ??= id;
       if (id === owner) report('whammyDown', y);
     },
     move: (id, x, y) => id === owner && report('whammyMove', y),
-    up(id) {
-      if (id !== owner) return;
-      owner = null;
-      report('whammyUp');
-    },
+    up: (id) => id === owner && cancel(),
+    cancel,
   };
 }
 
@@ -44,7 +47,7 @@ export default function WhammyStrip() {
   const report = useStableCallback((type, y) =>
     instrument.handle(y === undefined ? { type } : { type, position: 1 - y / height })
   );
-  const gesture = useMemo(() => followTouches(firstFinger(report), { wake }), [report, wake]);
+  const fingers = useMemo(() => firstFinger(report), [report]);
 
   function onLayout(event) {
     measure(event);
@@ -64,29 +67,28 @@ export default function WhammyStrip() {
   const semitones = Number((amount * range).toFixed(2));
   const lift = (amount * (height - 3 * THUMB_HEIGHT)) / 2;
   return (
-    <GestureDetector gesture={gesture}>
-      <View
-        ref={strip}
-        testID="whammy"
-        aria-label="Whammy"
-        aria-orientation="vertical"
-        onLayout={onLayout}
-        style={styles.strip}
-        {...valueProps({ min: -range, max: range, now: semitones, text: `${semitones} semitones` })}
-        {...stepProps(step)}
-      >
-        <LinearGradient colors={FILL} style={styles.face}>
-          <Label kind="note">+{range}</Label>
-          <View style={[styles.thumb, { transform: [{ translateY: -lift }] }]} />
-          <Label kind="note">−{range}</Label>
-        </LinearGradient>
-      </View>
-    </GestureDetector>
+    <View
+      ref={strip}
+      testID="whammy"
+      aria-label="Whammy"
+      aria-orientation="vertical"
+      onLayout={onLayout}
+      style={styles.strip}
+      {...valueProps({ min: -range, max: range, now: semitones, text: `${semitones} semitones` })}
+      {...stepProps(step)}
+    >
+      <LinearGradient colors={FILL} style={styles.face}>
+        <Label kind="note">+{range}</Label>
+        <View style={[styles.thumb, { transform: [{ translateY: -lift }] }]} />
+        <Label kind="note">−{range}</Label>
+      </LinearGradient>
+      <TouchLayer fingers={fingers} wake={wake} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flex: 1, pointerEvents: 'box-only' },
+  strip: { flex: 1 },
   face: {
     flex: 1,
     alignItems: 'center',
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.lg,
     borderWidth: 1,
     borderColor: COLOR.padEdge,
+    pointerEvents: 'none',
   },
   thumb: {
     zIndex: 1,
