@@ -43,8 +43,8 @@ export default function Grid() {
       <View testID="grid" onLayout={onLayout} style={styles.grid}>
         {size.width > 0 && <Pads pads={pads} metrics={metrics} />}
         <Lights pads={pads} metrics={metrics} />
+        <TouchLayer fingers={tracker} wake={wake} top={TOP_GAP} />
       </View>
-      <TouchLayer fingers={tracker} wake={wake} top={TOP_GAP} />
     </View>
   );
 }

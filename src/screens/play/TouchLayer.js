@@ -4,8 +4,11 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { followTouches } from './followTouches';
 
-/** Covers its parent, and reports its touches to the `down`, `move`, `up` and `cancel` of `fingers`. */
-function TouchLayer({ fingers, wake, top }) {
+/**
+ * Covers its parent and `top` points above it, and reports its touches to the `down`, `move`, `up`
+ * and `cancel` of `fingers`.
+ */
+function TouchLayer({ fingers, wake, top = 0 }) {
   const [renewals, setRenewals] = useState(0);
   const gesture = useMemo(() => {
     // iOS leaves the gesture open after a cancel, so it gets a new one.
@@ -16,7 +19,7 @@ function TouchLayer({ fingers, wake, top }) {
 
   return (
     <GestureDetector key={renewals} gesture={gesture}>
-      <View style={StyleSheet.absoluteFill} />
+      <View style={[StyleSheet.absoluteFill, { top: -top }]} />
     </GestureDetector>
   );
 }
