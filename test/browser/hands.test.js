@@ -1,4 +1,5 @@
 import { eventually, setUpStage } from '../support/browser';
+import { saveAs } from '../support/browser/presets';
 
 const openApp = setUpStage();
 
@@ -92,7 +93,7 @@ test('a right click plays no note and moves no slider', async () => {
   const app = await openApp({ hasTouch: false });
   await app.find('open-menu').click();
   await app.find('control-fifthHarmonic').click({ button: 'right' });
-  await app.page.getByRole('application').hover();
+  await app.find('grid').hover();
   await app.page.mouse.down({ button: 'right' });
   await app.page.keyboard.down('z');
   await expectReadouts(app, ['E2']);
@@ -115,4 +116,15 @@ test('the keys play a preset that was searched for and tapped', async () => {
   await app.tap('factory-preset-0');
   await app.page.keyboard.down('z');
   await expectReadouts(app, ['E2']);
+});
+
+test('Rename is ready for typing after a click', async () => {
+  const app = await openApp();
+  await app.tap('open-presets');
+  await saveAs(app, 'Mine');
+  await app.find('user-preset-0-actions').click();
+  await app.find('rename-preset').click();
+  await app.find('name-input').waitFor();
+  await app.page.keyboard.type('Ours');
+  expect(await app.find('name-input').inputValue()).toBe('Ours');
 });

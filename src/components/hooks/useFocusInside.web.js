@@ -18,7 +18,10 @@ export function useFocusInside() {
     dialog.tabIndex = -1;
     if (!dialog.contains(document.activeElement)) dialog.focus();
     dialog.addEventListener('keydown', wrap, { capture: true });
-    return () => opener?.focus({ preventScroll: true });
+    return () => {
+      // A dialog that follows this one has the focus already.
+      if (document.activeElement === document.body) opener?.focus({ preventScroll: true });
+    };
   }, [opener]);
   return ref;
 }
