@@ -85,3 +85,22 @@ test('the grid plays while ten minutes are exported, and Cancel leaves no file',
   expect(playMidiFile(bytes).at(-1)).toEqual({ seconds: expect.closeTo(600, 0), cents: [] });
   expect(downloads).toEqual(['Long take.mid']);
 });
+
+test('a recording survives a reload in the instant after it stops', async () => {
+  const app = await openApp();
+  for (let take = 0; take < 3; take++) {
+    await openRecordings(app);
+    await app.tap('record');
+    await app.page.getByRole('button', { name: 'Stop recording' }).waitFor();
+    const reloaded = app.page.waitForEvent('load');
+    await app.find('record').evaluate((button) => {
+      button.click();
+      window.location.reload();
+    });
+    await reloaded;
+  }
+  await openRecordings(app);
+  await eventually(async () =>
+    expect(await app.page.getByTestId(/^recording-\d$/).count()).toBe(3)
+  );
+});

@@ -6,10 +6,12 @@ export function createFakeTakeStore(entries = []) {
     roomFor: Infinity,
     names: async () => [...texts.keys()],
     read: async (name) => texts.get(name) ?? '',
-    async append(name, text) {
-      const fits = store.roomFor-- > 0;
-      texts.set(name, (texts.get(name) ?? '') + (fits ? text : text.slice(0, text.length / 2)));
-      if (!fits) throw new Error('No space left on device');
+    async append(pairs) {
+      for (const [name, text] of pairs) {
+        const fits = store.roomFor-- > 0;
+        texts.set(name, (texts.get(name) ?? '') + (fits ? text : text.slice(0, text.length / 2)));
+        if (!fits) throw new Error('No space left on device');
+      }
     },
     async remove(name) {
       texts.delete(name);

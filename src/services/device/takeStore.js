@@ -18,10 +18,12 @@ export const takeStore = {
     const file = fileNamed(name);
     return file.exists ? file.text() : '';
   },
-  async append(name, text) {
-    const file = fileNamed(name);
-    if (!file.exists) file.create();
-    file.write(text, { append: true });
+  async append(pairs) {
+    for (const [name, text] of pairs) {
+      const file = fileNamed(name);
+      if (!file.exists) file.create();
+      file.write(text, { append: true });
+    }
   },
   async remove(name) {
     const file = fileNamed(name);

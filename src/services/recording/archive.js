@@ -75,8 +75,8 @@ export function createArchive({ takeStore, notices, newId, onChange }) {
 
   async function write({ id, name, createdAt, seconds }, text) {
     try {
-      if (text) await takeStore.append(id + LOG, text);
-      await takeStore.append(id + INFO, `\n${wrap({ name, createdAt, seconds })}`);
+      const info = [id + INFO, `\n${wrap({ name, createdAt, seconds })}`];
+      await takeStore.append(text ? [[id + LOG, text], info] : [info]);
     } catch {
       throw refusal('The recording could not be saved', 'Storage is full or unavailable.');
     }
