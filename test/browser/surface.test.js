@@ -163,3 +163,13 @@ test('three hints let touches through, leave as each is followed, and stay away'
   await app.restart();
   await expectTexts(app, 'hint', []);
 });
+
+test('a finger that leaves the grid or the whammy in one move bends all the way', async () => {
+  const app = await openOnASine();
+  await app.fingers.down(1, await app.padPoint(1.5, 4.5));
+  await app.fingers.move(1, await app.padPoint(-0.5, 4.5));
+  await expectChord(app, [59]);
+  await app.fingers.down(2, await app.pointIn('whammy'));
+  await app.fingers.move(2, await app.pointIn('whammy', 0.5, -0.05));
+  await expectChord(app, [61]);
+});
