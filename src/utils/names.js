@@ -1,6 +1,6 @@
 import { refusal } from './refusal';
 
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 const CONTROL_CHARACTERS = /[\0-\x1f\x7f-\x9f\u2028\u2029]+/g;
 const INVISIBLE = /^[\s\u00ad\u200b-\u200f\u2060]*$/;

@@ -39,7 +39,7 @@ export const NATIVE_SURFACE = {
  *
  *     jest.mock('../../modules/quartal-io/nativeIo', () => require('../fakes/quartalIo').mockNativeIo());
  */
-export function createFakeQuartalIo(platform) {
+function createFakeQuartalIo(platform) {
   const { functions, asyncFunctions, events } = NATIVE_SURFACE[platform];
   const signals = Object.fromEntries(events.map((name) => [name, createSignal()]));
   const emit = (name, payload) => signals[name].emit(payload);

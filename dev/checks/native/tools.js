@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { ROOT } from '../../../tooling/expo';
 
-export const MODULE_ROOT = path.join(ROOT, 'modules/quartal-io');
+const MODULE_ROOT = path.join(ROOT, 'modules/quartal-io');
 
 export const readText = (...parts) => fs.readFileSync(path.join(...parts), 'utf8');
 

@@ -7,7 +7,7 @@ import { useStableCallback } from '../hooks/useStableCallback';
 import { pressProps } from './assist';
 import { onTouchThread } from './onTouchThread';
 
-export const LONGEST_TAP_MS = 10000;
+const LONGEST_TAP_MS = 10000;
 const TAP_SLOP = 16;
 
 /**

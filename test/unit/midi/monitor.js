@@ -40,7 +40,7 @@ export const rangeLines = (channels, semis) =>
     controls(channel, ['79 00', '65 00', '64 00', `06 ${hex(semis)}`, '26 00', '65 7F', '64 7F'])
   );
 
-export const allOffLines = (channels) =>
+const allOffLines = (channels) =>
   channels.flatMap((channel) => controls(channel, ['40 00', '7B 00', '78 00']));
 
 export const DEFAULT_SETUP = [...zoneLines(1, 8), ...rangeLines(channelsFrom(2, 9), 48)];
