@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { DEFAULT_PARAMS, PARAMETERS } from '../../../src/constants/parameters';
 import { editParams, readParams } from '../../../src/utils/params';
