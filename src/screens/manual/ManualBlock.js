@@ -5,13 +5,19 @@ import { COLOR, FONT, SPACE } from '../../constants/theme';
 
 const styled = (spans) =>
   spans.map(({ type, text }, index) => (
-    <Text key={index} style={styles[type]}>{text}</Text>
+    <Text key={index} style={styles[type]}>
+      {text}
+    </Text>
   ));
 
 /** A heading, paragraph, list or table. A table's row is a term, its figures and its meaning. */
 export default function ManualBlock({ block }) {
   if (block.type === 'heading') {
-    return <Label kind="title" role="heading" aria-level={block.depth} style={styles.heading}>{block.text}</Label>;
+    return (
+      <Label kind="title" role="heading" aria-level={block.depth} style={styles.heading}>
+        {block.text}
+      </Label>
+    );
   }
   if (block.type === 'paragraph') return <Label>{styled(block.spans)}</Label>;
   if (block.type === 'list') {
@@ -27,7 +33,9 @@ export default function ManualBlock({ block }) {
       <View style={styles.term}>
         <Label kind="label">{styled(term)}</Label>
         {cells.slice(0, -1).map((figures, column) => (
-          <Label key={column} kind="note" style={styles.figures}>{styled(figures)}</Label>
+          <Label key={column} kind="note" style={styles.figures}>
+            {styled(figures)}
+          </Label>
         ))}
       </View>
       <Label style={styles.meaning}>{styled(cells[cells.length - 1])}</Label>
