@@ -1,8 +1,9 @@
-import { compileToBytecode, hasHermes, runOnHermes } from '../../dev/hermes';
+import { compileToBytecode, runOnHermes } from '../../dev/hermes';
 import { createOfflineSynth } from '../../modules/synth/offline';
 import { peak, rms } from '../support/measure';
 import { PHONES, startWorkletRuntime } from '../support/phoneBundle';
 import { bundleFileOf } from '../support/phoneBundle/setup';
+import { withHermes } from '../support/withHermes';
 import { BLOCK_FRAMES, playPhrase, playPhraseOn, SAMPLE_RATE } from './phrase';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';
@@ -64,7 +65,7 @@ describe.each(PHONES)('the audio callback in the exported %s bundle', (platform)
   });
 });
 
-(hasHermes ? describe : describe.skip)('Hermes, which npm has for all but Linux on Arm', () => {
+withHermes(() => {
   test.each(PHONES)(
     'compiles the %s app to bytecode',
     async (platform) => {
