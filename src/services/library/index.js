@@ -1,3 +1,4 @@
+import { once } from '../../utils/turns';
 import { createAppState } from './appState';
 import { createBackup } from './backup';
 import { loadFactory } from './factory';
@@ -6,11 +7,6 @@ import { createPerformanceList } from './performanceList';
 import { createPreferences } from './preferences';
 import { createPresetShelf, createPresets } from './presets';
 import { createWaveShelf, createWaves } from './waves';
-
-function once(task) {
-  let result;
-  return () => (result ??= task());
-}
 
 /** Everything that the player keeps: the live sound, presets, waves and the performance menu. */
 export function createLibrary({ records, notices, newId, haptics, readFactoryPresets }) {

@@ -1,6 +1,7 @@
 import { MAX_TAKE_SECONDS } from '../../constants/takes';
 import { createNamer, readName } from '../../utils/names';
 import { refusal } from '../../utils/refusal';
+import { createTurns, once } from '../../utils/turns';
 import { unwrap, wrap } from '../storage/envelope';
 
 const INFO = '.info';
@@ -26,8 +27,6 @@ export function createArchive({ takeStore, notices, newId, onChange }) {
   let items = [];
   // The logs that storage refused, which last until the app closes.
   const unsavedLogs = new Map();
-  let loading;
-  let lastTurn = Promise.resolve();
 
   function show(next) {
     items = next.sort(newestFirst);
@@ -62,16 +61,11 @@ export function createArchive({ takeStore, notices, newId, onChange }) {
     show([...items, ...stored.filter(({ id }) => !items.some((item) => item.id === id))]);
   }
 
-  const load = () =>
-    (loading ??= readAll().catch((error) =>
-      notices.report(error, 'Your recordings could not be opened')
-    ));
+  const load = once(() =>
+    readAll().catch((error) => notices.report(error, 'Your recordings could not be opened'))
+  );
 
-  function inTurn(task) {
-    const result = lastTurn.then(load).then(task);
-    lastTurn = result.catch(() => {});
-    return result;
-  }
+  const { inTurn, settled } = createTurns(load);
 
   async function write({ id, name, createdAt, seconds }, text) {
     try {
@@ -144,7 +138,7 @@ export function createArchive({ takeStore, notices, newId, onChange }) {
     },
 
     /** Resolves once every write so far has ended. */
-    settled: () => lastTurn,
+    settled,
 
     open: (id) =>
       inTurn(async () => ({

@@ -2,6 +2,7 @@ import { countOf } from '../../utils/counts';
 import { inBatches } from '../../utils/lists';
 import { refusal } from '../../utils/refusal';
 import { createStore } from '../../utils/store';
+import { createTurns, once } from '../../utils/turns';
 import { readRefusal } from './refusals';
 
 // AsyncStorage's multiGet is quadratic in its keys, and touches are served between batches.
@@ -16,8 +17,6 @@ export function createCollection({ records, noun, read, order }) {
   const folder = `${noun}/`;
   const byId = new Map();
   const faults = new Map();
-  let lastTurn = Promise.resolve();
-  let loading;
 
   const idOf = (key) => key.slice(folder.length);
   const readData = (data, key) => read(data, idOf(key));
@@ -49,17 +48,13 @@ export function createCollection({ records, noun, read, order }) {
     }
   }
 
-  const load = () =>
-    (loading ??= readAll().catch(() =>
+  const load = once(() =>
+    readAll().catch(() =>
       records.reportFault(`your ${noun}s`, 'unavailable', 'Nothing was changed.')
-    ));
+    )
+  );
 
-  /** Runs changes one at a time, after loading, so that each sees the result of the last. */
-  function inTurn(task) {
-    const result = lastTurn.then(load).then(task);
-    lastTurn = result.catch(() => {});
-    return result;
-  }
+  const { inTurn } = createTurns(load);
 
   records.onChange((key) => key.startsWith(folder) && inTurn(() => takeIn([key])));
 

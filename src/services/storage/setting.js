@@ -1,4 +1,5 @@
 import { createStore } from '../../utils/store';
+import { once } from '../../utils/turns';
 
 /**
  * State kept in one record. `label` ends a sentence ("the MIDI settings"), and `read` turns
@@ -8,7 +9,6 @@ export function createSetting({ records, key, label, read, shared = false }) {
   const { getState, setState, subscribe } = createStore(read(undefined));
   let unsaved = {};
   let ownKey;
-  let loading;
 
   // A record that cannot be read is never overwritten. The setting moves on to the next spare
   // key ("midi~", "midi~~"), so that the player's new choices are still kept.
@@ -32,7 +32,7 @@ export function createSetting({ records, key, label, read, shared = false }) {
     if (value) setState({ ...value, ...unsaved });
   }
 
-  const load = () => (loading ??= refresh());
+  const load = once(refresh);
 
   async function save() {
     if (!ownKey) await load();
