@@ -2,10 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../components/controls/Button';
 import Label from '../../components/Label';
+import PercentBar from '../../components/plots/PercentBar';
 import { COLOR, SPACE } from '../../constants/theme';
 import { useRecordings, useStoreValue } from '../../contexts';
-
-const BAR_HEIGHT = 6;
 
 /** The export that is under way, if there is one. */
 export default function ExportProgress() {
@@ -31,9 +30,7 @@ export default function ExportProgress() {
           <Label kind="label">{title}</Label>
           <Label kind="value">{`${percent}%`}</Label>
         </View>
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: `${percent}%` }]} />
-        </View>
+        <PercentBar percent={percent} />
       </View>
       <Button title="Cancel" testID="cancel-export" onPress={recordings.cancelExport} />
     </View>
@@ -52,6 +49,4 @@ const styles = StyleSheet.create({
   },
   progress: { flex: 1, gap: SPACE.xs },
   words: { flexDirection: 'row', justifyContent: 'space-between' },
-  track: { borderRadius: BAR_HEIGHT / 2, overflow: 'hidden', backgroundColor: COLOR.track },
-  fill: { height: BAR_HEIGHT, backgroundColor: COLOR.teal },
 });

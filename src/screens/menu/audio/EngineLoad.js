@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import PercentBar from '../../../components/plots/PercentBar';
 import { COLOR } from '../../../constants/theme';
 import { useAudio, useStoreValue } from '../../../contexts';
 import Reading from './Reading';
@@ -19,11 +20,11 @@ export default function EngineLoad() {
         alarming={isHigh}
         note="Near 100%, released notes fade early so that held ones stay clean."
       >
-        <View style={styles.track}>
-          <View
-            style={[styles.bar, isHigh && styles.high, { width: `${Math.min(percent, 100)}%` }]}
-          />
-        </View>
+        <PercentBar
+          percent={percent}
+          color={isHigh ? COLOR.danger : COLOR.teal}
+          style={styles.bar}
+        />
       </Reading>
       <Reading
         label="Late blocks"
@@ -35,8 +36,4 @@ export default function EngineLoad() {
   );
 }
 
-const styles = StyleSheet.create({
-  track: { flex: 1, height: 6, borderRadius: 3, overflow: 'hidden', backgroundColor: COLOR.track },
-  bar: { height: '100%', backgroundColor: COLOR.teal },
-  high: { backgroundColor: COLOR.danger },
-});
+const styles = StyleSheet.create({ bar: { flex: 1 } });
