@@ -1,6 +1,7 @@
 import { DEFAULT_PARAMS, PARAMETERS } from '../../src/constants/parameters';
 import { readFields } from '../../src/utils/fields';
 import { clamp } from '../../src/utils/numbers';
+import { matches } from '../../src/utils/objects';
 import { CUT, RELEASED } from './kernel/protocol';
 import { createNoteSlots } from './noteSlots';
 import { createTableBuilder } from './tables/builder';
@@ -37,7 +38,7 @@ export function createEngine({ send, defer = (task) => task(), copy = (array) =>
 
   function setParams(params) {
     const { values } = readFields(SOUND_FIELDS, params);
-    if (Object.keys(values).every((key) => values[key] === sound[key])) return;
+    if (matches(values, sound)) return;
     sound = values;
     sendParams();
     updateTables();

@@ -9,7 +9,7 @@ const NARROWED = {
     default: fourthInSteps(temperament),
   }),
   scale({ value, temperament }) {
-    const ids = ['off', value, ...scalesFor(temperament).map(({ id }) => id)];
+    const ids = ['off', ...scalesFor(temperament, value).map(({ id }) => id)];
     return { options: PARAMETERS.scale.options.filter((option) => ids.includes(option.value)) };
   },
   customWaveId: ({ waves }) => ({

@@ -12,15 +12,7 @@ export const ScrollHandle = createContext(null);
  * Scrolls under a second finger. `onOffset` hears how far it has scrolled, and `ref` gives
  * `scrollTo(y)`, `scrollBy(points)` and `measureInWindow(callback)`.
  */
-export default function ScrollArea({
-  ref,
-  onOffset,
-  onLayout,
-  style,
-  contentStyle,
-  testID,
-  children,
-}) {
+export default function ScrollArea({ ref, onOffset, style, contentStyle, testID, children }) {
   const frame = useRef(null);
   const scroller = useRef(null);
   const sizes = useRef({ offset: 0, frame: 0, content: 0 });
@@ -47,7 +39,6 @@ export default function ScrollArea({
       style={[styles.frame, style]}
       onLayout={(event) => {
         sizes.current.frame = event.nativeEvent.layout.height;
-        onLayout?.(event);
       }}
     >
       <Scroller
